@@ -1,0 +1,22 @@
+import { formatTimeAgo, type UsageHistory, type UsageNote } from '../programs/usageHistory';
+import { countDaysBetween } from '../time/calendarDate';
+import { formatDate } from '../time/dateLabels';
+
+const RECENT_DAY_COUNT = 8 * 7;
+
+/** Flags a hymn that is on this program, planned for another, or sung in the eight weeks before this one. */
+export function describeHymnUsage(
+  hymnNumber: number,
+  { programs, editedProgram, today }: UsageHistory,
+): UsageNote {
+  const uses = programs.filter((program) => program.hymnNumbers.includes(hymnNumber));
+  const otherDates = uses.filter(({ id }) => id !== editedProgram.id).map(({ date }) => date);
+  const lastDate = otherDates.filter((date) => date < today).at(-1);
+  const plannedDate = otherDates.find((date) => date >= today);
+  const summary = lastDate ? `Last sung ${formatTimeAgo(lastDate, today)}` : 'Not sung yet';
+
+  if (otherDates.length < uses.length) return { summary, flag: 'On this program' };
+  if (plannedDate) return { summary, flag: `Planned ${formatDate(plannedDate, 'shortMonthDay')}` };
+  const isRecent = lastDate && Math.abs(countDaysBetween(lastDate, editedProgram.date)) <= RECENT_DAY_COUNT;
+  return { summary, flag: isRecent ? `Sung ${formatDate(lastDate, 'shortMonthDay')}` : null };
+}

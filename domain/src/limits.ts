@@ -1,0 +1,16 @@
+export const LIMITS = {
+  requestBytes: 256 * 1024,
+  nameLength: 200,
+  noteLength: 5000,
+  urlLength: 2000,
+  hymnNumber: 9999,
+  itemsPerProgram: 100,
+  peoplePerWard: 2000,
+  peoplePerImport: 250,
+  missionariesPerWard: 500,
+  templatesPerWard: 100,
+  wardsCreatedPerAccount: 20,
+  followsPerAccount: 50,
+  nearbyRadiusKm: 25,
+  pageSize: 100,
+} as const;

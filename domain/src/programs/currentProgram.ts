@@ -1,0 +1,46 @@
+import { countDaysBetween } from '../time/calendarDate';
+import { formatDate } from '../time/dateLabels';
+import { formatDuration } from '../time/durationLabel';
+import { getWardDate } from '../time/wardTime';
+
+interface DatedProgram {
+  id: string;
+  date: string;
+}
+
+export interface LastView {
+  programId: string;
+  viewedAt: number;
+}
+
+/** The first of `programs` (sorted by date) on or after `today`. */
+export function findCurrentProgram<Entry extends DatedProgram>(
+  programs: readonly Entry[],
+  today: string,
+): Entry | undefined {
+  return programs.find((program) => program.date >= today);
+}
+
+/** The last viewed program, unless it is past, was last viewed before today, and a current one exists. */
+export function selectLaunchProgram<Entry extends DatedProgram>(
+  programs: readonly Entry[],
+  lastView: LastView | undefined,
+  { today, timeZone }: { today: string; timeZone: string },
+): Entry | undefined {
+  const currentProgram = findCurrentProgram(programs, today);
+  const viewedProgram = programs.find((program) => program.id === lastView?.programId);
+  if (!lastView || !viewedProgram) return currentProgram;
+  const isStale = viewedProgram.date < today && getWardDate(lastView.viewedAt, timeZone) < today;
+  return isStale && currentProgram ? currentProgram : viewedProgram;
+}
+
+/** "Today", "This Sunday", "In 2 weeks", "Last Sunday" or "3 weeks ago". */
+export function describeWeek(date: string, today: string): string {
+  const dayCount = countDaysBetween(today, date);
+  const weekday = formatDate(date, 'weekday');
+  if (dayCount < -7) return `${formatDuration(-dayCount)} ago`;
+  if (dayCount < 0) return `Last ${weekday}`;
+  if (dayCount === 0) return 'Today';
+  if (dayCount < 7) return `This ${weekday}`;
+  return dayCount < 14 ? `Next ${weekday}` : `In ${formatDuration(dayCount)}`;
+}

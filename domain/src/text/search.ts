@@ -1,0 +1,39 @@
+// These letters have no Unicode decomposition, so removing combining marks does not fold them.
+const ASCII_BY_LETTER: Record<string, string> = { ø: 'o', ł: 'l', đ: 'd', ß: 'ss', æ: 'ae', œ: 'oe', ı: 'i' };
+
+/** Lowercases `text`, removes accents and apostrophes, and replaces other punctuation with spaces. */
+export function normalizeForSearch(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/['’‘ʻʼ`´]/g, '')
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[øłđßæœı]/g, (letter) => ASCII_BY_LETTER[letter] ?? letter)
+    .replace(/[\s!-/:-@[-_{-~¡¿–—“”]+/g, ' ')
+    .trim();
+}
+
+/**
+ * Returns the `candidates` whose `searchText` contains every word of `query`, best match first.
+ * `searchText` must come from normalizeForSearch. Equal matches keep their input order.
+ */
+export function searchByText<Candidate extends { searchText: string }>(
+  candidates: readonly Candidate[],
+  query: string,
+): Candidate[] {
+  const phrase = normalizeForSearch(query);
+  const words = phrase.split(' ');
+
+  function rankMatch(searchText: string): number {
+    if (searchText === phrase) return 0;
+    if (searchText.startsWith(phrase)) return 1;
+    if (searchText.includes(` ${phrase}`)) return 2;
+    return words.every((word) => ` ${searchText}`.includes(` ${word}`)) ? 3 : 4;
+  }
+
+  return candidates
+    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .map((candidate) => ({ candidate, rank: rankMatch(candidate.searchText) }))
+    .sort((left, right) => left.rank - right.rank)
+    .map(({ candidate }) => candidate);
+}
