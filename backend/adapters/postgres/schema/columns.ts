@@ -1,0 +1,5 @@
+import { timestamp } from 'drizzle-orm/pg-core';
+
+export function timestamptz() {
+  return timestamp({ withTimezone: true });
+}

@@ -1,0 +1,41 @@
+import type { Invite, TeamMember } from '@prelude/domain/access/accessSchemas';
+import type { Role } from '@prelude/domain/access/roles';
+import type { Follow } from '@prelude/domain/accounts/accountSchemas';
+import type { Ward, WardPreview } from '@prelude/domain/wards/wardSchemas';
+import type { StoredUser } from '../../ports/accountRepositories';
+import type { StoredInvite, StoredMembership, StoredWard } from '../../ports/wardRepositories';
+
+export function toWardPreview({ id, name, meetingWeekday, meetingTime, timeZone }: StoredWard): WardPreview {
+  return { id, name, meetingWeekday, meetingTime, timeZone };
+}
+
+export function toWard(ward: StoredWard, viewerRole: Role): Ward {
+  return {
+    ...toWardPreview(ward),
+    lat: ward.lat,
+    lng: ward.lng,
+    hymnUrlPattern: ward.hymnUrlPattern,
+    code: viewerRole === 'admin' ? ward.code : null,
+  };
+}
+
+export function toFollow(membership: StoredMembership, ward: StoredWard): Follow {
+  return {
+    wardId: ward.id,
+    ward: toWard(ward, membership.role),
+    role: membership.role,
+    auxGroup: membership.auxGroup,
+    lastViewedProgramId: membership.lastViewedProgramId,
+    lastViewedAt: membership.lastViewedAt?.toISOString() ?? null,
+    notificationChoices: membership.notificationChoices,
+  };
+}
+
+export function toTeamMember(membership: StoredMembership, { displayName, email }: StoredUser): TeamMember {
+  const { wardId, userId, role, auxGroup, joinedAt } = membership;
+  return { wardId, userId, role, auxGroup, joinedAt: joinedAt.toISOString(), displayName, email };
+}
+
+export function toInvite(invite: StoredInvite): Invite {
+  return { ...invite, expiresAt: invite.expiresAt.toISOString() };
+}
