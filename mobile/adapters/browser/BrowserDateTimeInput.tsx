@@ -1,0 +1,42 @@
+import { useState, type CSSProperties } from 'react';
+import type { DateTimeInputProps } from '../../src/ports/platformViews';
+import { useTheme } from '../../src/theme/ThemeProvider';
+import { radius } from '../../src/theme/tokens';
+
+const INPUT_STYLE: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  width: '100%',
+  height: '100%',
+  boxSizing: 'border-box',
+  opacity: 0,
+  cursor: 'pointer',
+};
+
+/** Lays the browser's own input, transparent, over the app's field. */
+export function BrowserDateTimeInput({ mode, label, value, onChange, children }: DateTimeInputProps) {
+  const { scheme, colors } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <div
+      style={{
+        position: 'relative',
+        borderRadius: radius.control,
+        outline: isFocused ? `2px solid ${colors.accent}` : undefined,
+      }}
+    >
+      <div aria-hidden>{children}</div>
+      <input
+        type={mode}
+        aria-label={label}
+        value={value ?? ''}
+        max={mode === 'date' ? '2999-12-31' : undefined}
+        style={{ ...INPUT_STYLE, colorScheme: scheme }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        onClick={({ currentTarget }) => currentTarget.showPicker()}
+        onChange={({ currentTarget }) => currentTarget.value && onChange(currentTarget.value)}
+      />
+    </div>
+  );
+}

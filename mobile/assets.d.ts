@@ -1,0 +1,10 @@
+// Metro resolves an imported asset to its registry id.
+declare module '*.ttf' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.wasm' {
+  const assetId: number;
+  export default assetId;
+}

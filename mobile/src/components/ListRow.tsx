@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TextColor } from '../theme/palettes';
+import { useTheme } from '../theme/ThemeProvider';
+import { sizes, spacing } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Badge, type BadgeProps } from './Badge';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  /** Small text above the title. */
+  caption?: string;
+  details?: readonly string[];
+  titleColor?: TextColor;
+  icon?: IconName;
+  /** Takes the place of `icon`. */
+  leading?: ReactNode;
+  badge?: BadgeProps | null;
+  /** A pressable row shows a chevron unless this is another icon or null. */
+  trailingIcon?: IconName | null;
+  onPress?: () => void;
+  accessibleName?: string;
+}
+
+function RowText({ title, caption, details = [], titleColor }: ListRowProps) {
+  return (
+    <>
+      {Boolean(caption) && (
+        <AppText variant="caption" color="soft">
+          {caption}
+        </AppText>
+      )}
+      <AppText variant="strong" color={titleColor}>
+        {title}
+      </AppText>
+      {details.filter(Boolean).map((detail) => (
+        <AppText key={detail} variant="detail" color="soft">
+          {detail}
+        </AppText>
+      ))}
+    </>
+  );
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, caption, details = [], titleColor, icon, leading, badge, onPress, accessibleName } = props;
+  const { trailingIcon = onPress && 'chevron-forward' } = props;
+  const { isCompact } = useTheme();
+
+  const content = (
+    <>
+      {leading ??
+        (icon && (
+          <View style={!isCompact && styles.iconCell}>
+            <Icon name={icon} color={titleColor === 'danger' ? 'danger' : 'accent'} />
+          </View>
+        ))}
+      <View style={styles.body}>
+        <View style={[styles.text, isCompact && styles.fullWidth]}>
+          <RowText {...props} />
+        </View>
+        {badge && <Badge {...badge} />}
+      </View>
+      {trailingIcon && (
+        <Icon
+          name={trailingIcon}
+          size={sizes.smallIcon}
+          color={trailingIcon === 'chevron-forward' ? 'soft' : 'accent'}
+        />
+      )}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  const label = accessibleName ?? [caption, title, ...details, badge?.label].filter(Boolean).join(', ');
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.row}>
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: sizes.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  iconCell: { width: sizes.tile, alignItems: 'center' },
+  // The badge wraps under the text when it would leave the text less than half of the row.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },
+  text: { flexGrow: 1, flexBasis: '50%' },
+  fullWidth: { flexBasis: '100%' },
+});

@@ -1,0 +1,17 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { SignInRoutes } from './routes';
+import { screens } from './screens';
+import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+
+const Stack = createNativeStackNavigator<SignInRoutes>();
+
+export function SignedOutNavigation() {
+  return (
+    <ThemedNavigationContainer>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Welcome" component={screens.Welcome} />
+        <Stack.Screen name="CodeEntry" component={screens.CodeEntry} />
+      </Stack.Navigator>
+    </ThemedNavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+// Everything but the Program tab, which the web build loads after launch. It is one chunk on purpose:
+// Expo moves any module that two chunks share into a file that loads at launch.
+export { AnnouncementEditorScreen } from '../screens/announcements/AnnouncementEditorScreen';
+export { AnnouncementScreen } from '../screens/announcements/AnnouncementScreen';
+export { AnnouncementsScreen } from '../screens/announcements/AnnouncementsScreen';
+export { DraftsReviewScreen } from '../screens/announcements/DraftsReviewScreen';
+export { ConductingScreen } from '../screens/editor/ConductingScreen';
+export { ProgramEditorScreen } from '../screens/editor/ProgramEditorScreen';
+export { ProgramHistoryScreen } from '../screens/editor/ProgramHistoryScreen';
+export { FindWardScreen } from '../screens/findWard/FindWardScreen';
+export { JoinWardScreen } from '../screens/findWard/JoinWardScreen';
+export { LeadScreen } from '../screens/lead/LeadScreen';
+export { OutboxScreen } from '../screens/lead/OutboxScreen';
+export { MissionariesScreen } from '../screens/missionaries/MissionariesScreen';
+export { MissionaryEditorScreen } from '../screens/missionaries/MissionaryEditorScreen';
+export { MissionaryScreen } from '../screens/missionaries/MissionaryScreen';
+export { PasteNamesScreen } from '../screens/people/PasteNamesScreen';
+export { PersonEditorScreen } from '../screens/people/PersonEditorScreen';
+export { WardListScreen } from '../screens/people/WardListScreen';
+export { PrintScreen } from '../screens/print/PrintScreen';
+export { AboutScreen } from '../screens/settings/AboutScreen';
+export { AccountScreen } from '../screens/settings/AccountScreen';
+export { DeleteAccountScreen } from '../screens/settings/DeleteAccountScreen';
+export { PrivacyScreen } from '../screens/settings/PrivacyScreen';
+export { SettingsScreen } from '../screens/settings/SettingsScreen';
+export { CodeEntryScreen } from '../screens/signIn/CodeEntryScreen';
+export { DisplayNameScreen } from '../screens/signIn/DisplayNameScreen';
+export { WelcomeScreen } from '../screens/signIn/WelcomeScreen';
+export { TeamScreen } from '../screens/team/TeamScreen';
+export { TemplateEditorScreen } from '../screens/templates/TemplateEditorScreen';
+export { TemplatesScreen } from '../screens/templates/TemplatesScreen';
+export { CreateWardScreen } from '../screens/ward/CreateWardScreen';
+export { WardCodeScreen } from '../screens/ward/WardCodeScreen';
+export { WardSettingsScreen } from '../screens/ward/WardSettingsScreen';
+export { NotificationListener } from './NotificationListener';

@@ -1,0 +1,37 @@
+import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { ScrollScreen } from '../../components/layouts/ScrollScreen';
+import { LoadingCard } from '../../components/states/MessageCard';
+import { useAnnouncements } from '../../hooks/records/useAnnouncements';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { useSession } from '../../hooks/useSession';
+import type { RootScreenProps } from '../../navigation/routes';
+import { refreshCache } from '../../services/sync/refresh';
+import { MissingRecordScreen } from '../status/MissingRecordScreen';
+import { ConnectionBanners } from '../status/StatusBanners';
+import { WardAnnouncementCard } from './WardAnnouncementCard';
+import { useWard } from '../../hooks/useWard';
+
+export function AnnouncementScreen({ route }: RootScreenProps<'Announcement'>) {
+  const { announcementId } = route.params;
+  const session = useSession();
+  const { ward } = useWard();
+  const announcement = useAnnouncements().published.find(({ id }) => id === announcementId);
+  // A notification arrives before the cache has its announcement.
+  const { isLoading } = useServerQuery(
+    ['refresh', announcementId],
+    () => refreshCache(session).then(() => true),
+    !announcement,
+  );
+
+  if (!announcement && !isLoading) return <MissingRecordScreen title="Announcement" />;
+  return (
+    <ScrollScreen header={<ScreenHeader title="Announcement" subtitle={ward.name} />}>
+      <ConnectionBanners />
+      {announcement ? (
+        <WardAnnouncementCard announcement={announcement} />
+      ) : (
+        <LoadingCard label="Getting the announcement…" />
+      )}
+    </ScrollScreen>
+  );
+}

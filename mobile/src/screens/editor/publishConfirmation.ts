@@ -1,0 +1,23 @@
+import { ITEM_TYPE_LABELS } from '@prelude/domain/programs/itemTypes';
+import type { ProgramContent } from '@prelude/domain/programs/programSchemas';
+import { describeSlots, listOpenSlots } from '@prelude/domain/programs/slots';
+import type { Confirmation } from '../../components/overlays/confirmAction';
+
+/** Undefined when there is nothing to mention, so that a finished program publishes with one tap. */
+export function buildPublishConfirmation(content: ProgramContent): Confirmation | undefined {
+  const openSlots = listOpenSlots(content);
+  const carriedLines = content.items
+    .filter((item) => item.carriedOver)
+    .map((item) => `• ${ITEM_TYPE_LABELS[item.type]}: ${item.hymnTitle ?? item.hymnNumber ?? item.text}`);
+  const paragraphs = [
+    openSlots.length > 0 && `It still needs ${describeSlots(openSlots)}. Members won’t see the open slots.`,
+    carriedLines.length > 0 && ['From last time:', ...carriedLines].join('\n'),
+  ].filter(Boolean);
+  if (paragraphs.length === 0) return undefined;
+  return {
+    title: 'Publish this program?',
+    message: paragraphs.join('\n\n'),
+    confirmLabel: 'Publish',
+    cancelLabel: 'Keep editing',
+  };
+}

@@ -1,0 +1,52 @@
+import { findCurrentProgram, selectLaunchProgram } from '@prelude/domain/programs/currentProgram';
+import type { Program } from '@prelude/domain/programs/programSchemas';
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+import { usePublishedPrograms } from '../../hooks/records/usePrograms';
+import { useSession } from '../../hooks/useSession';
+import { useWard, useWardEntry } from '../../hooks/useWard';
+import { clearProgramView, recordProgramView } from '../../services/sync/wardViews';
+
+/** Earlier history is requested while this many programs are still left to swipe back through. */
+const PREFETCH_MARGIN = 1;
+
+/** The stored last view is the selection, so what is on screen is what the next launch opens. */
+export function useWeekSelection() {
+  const session = useSession();
+  const { wardId, ward, today } = useWard();
+  const { programs, paging } = usePublishedPrograms();
+  const lastView = useWardEntry(session.stores.wardViews)?.lastView;
+  const isOffline = useStore(session.stores.status, (status) => status.isOffline);
+
+  const currentProgram = findCurrentProgram(programs, today);
+  const program = selectLaunchProgram(programs, lastView, { today, timeZone: ward.timeZone });
+  // With no current program, the empty state is one more page after the last past one.
+  const index = program ? programs.indexOf(program) : programs.length;
+  const lastIndex = currentProgram ? programs.length - 1 : programs.length;
+
+  function showProgram(target: Program | undefined): void {
+    void (target ? recordProgramView(session, target) : clearProgramView(session, wardId));
+  }
+
+  const unrecordedProgram = program?.id === lastView?.programId ? undefined : program;
+  useEffect(() => {
+    if (unrecordedProgram) void recordProgramView(session, unrecordedProgram);
+  }, [session, unrecordedProgram]);
+
+  const loadEarlier = useEffectEvent(paging.loadMore);
+  const needsEarlier = paging.hasMore && index <= PREFETCH_MARGIN && !isOffline;
+  useEffect(() => {
+    if (needsEarlier) loadEarlier();
+  }, [needsEarlier, programs.length, index]);
+
+  return {
+    program,
+    isThisWeek: program === currentProgram,
+    isEarlierUnavailable: index === 0 && paging.hasMore && (isOffline || paging.error !== null),
+    showPrevious: index > 0 ? () => showProgram(programs[index - 1]) : undefined,
+    showNext: index < lastIndex ? () => showProgram(programs[index + 1]) : undefined,
+    /** Falls back to this week if `programId` is absent or unknown. */
+    showWeek: (programId?: string) =>
+      showProgram(programs.find(({ id }) => id === programId) ?? currentProgram),
+  };
+}

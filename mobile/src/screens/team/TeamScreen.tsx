@@ -1,0 +1,105 @@
+import type { TeamMember } from '@prelude/domain/access/accessSchemas';
+import { describeAssignment, ROLES } from '@prelude/domain/access/roles';
+import { normalizeForSearch, searchByText } from '@prelude/domain/text/search';
+import { formatCount } from '@prelude/domain/text/wording';
+import { useMemo, useState } from 'react';
+import { SearchField } from '../../components/fields/TextField';
+import { IconButton } from '../../components/IconButton';
+import { ListScreen } from '../../components/layouts/ListScreen';
+import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { ListRow } from '../../components/ListRow';
+import { SectionHeading } from '../../components/SectionHeading';
+import { ErrorBanner } from '../../components/states/Banner';
+import { MessageCard } from '../../components/states/MessageCard';
+import { QueryFallback } from '../../components/states/QueryFallback';
+import { Avatar } from '../../components/Tile';
+import { useServerQuery } from '../../hooks/useServerQuery';
+import { useSession } from '../../hooks/useSession';
+import { useWard } from '../../hooks/useWard';
+import { fetchTeam } from '../../services/wards/team';
+import { InviteSheet } from './InviteSheet';
+import { PendingInvites, RemovedFollowers } from './TeamLists';
+import { TeamMemberSheet } from './TeamMemberSheet';
+
+function sortLeadersFirst(members: readonly TeamMember[]) {
+  return members
+    .map((member) => ({ ...member, searchText: normalizeForSearch(`${member.displayName} ${member.email}`) }))
+    .sort(
+      (left, right) =>
+        ROLES.indexOf(right.role) - ROLES.indexOf(left.role) || (left.searchText < right.searchText ? -1 : 1),
+    );
+}
+
+export function TeamScreen() {
+  const session = useSession();
+  const { wardId } = useWard();
+  const { data: team, error, refetch } = useServerQuery(['team', wardId], () => fetchTeam(session, wardId));
+  const [query, setQuery] = useState('');
+  const [openSheet, setOpenSheet] = useState<TeamMember | 'invite' | null>(null);
+  const members = useMemo(() => sortLeadersFirst(team?.members ?? []), [team]);
+
+  function closeSheet(): void {
+    setOpenSheet(null);
+    void refetch();
+  }
+
+  return (
+    <>
+      <ListScreen
+        header={
+          <ScreenHeader
+            title="Team"
+            subtitle={team && formatCount(members.length, 'follower')}
+            action={
+              <IconButton
+                label="Invite someone"
+                icon="person-add-outline"
+                variant="primary"
+                onPress={() => setOpenSheet('invite')}
+              />
+            }
+          />
+        }
+        layout="rows"
+        entries={searchByText(members, query)}
+        getKey={(member) => member.userId}
+        renderEntry={(member) => (
+          <ListRow
+            leading={<Avatar name={member.displayName || member.email} />}
+            caption={describeAssignment(member)}
+            title={`${member.displayName || member.email}${member.userId === session.userId ? ' (you)' : ''}`}
+            details={[member.email]}
+            onPress={() => setOpenSheet(member)}
+          />
+        )}
+        onRefresh={refetch}
+        emptyContent={
+          team ? (
+            <MessageCard
+              icon="search-outline"
+              title="No one matches"
+              message="If they don’t follow the ward yet, invite them by email."
+            />
+          ) : (
+            <QueryFallback subject="the team" error={error} onRetry={refetch} />
+          )
+        }
+      >
+        {team && (
+          <>
+            <ErrorBanner message={error} />
+            <PendingInvites invites={team.invites} onChanged={refetch} />
+            <RemovedFollowers followers={team.removedFollowers} onChanged={refetch} />
+            <SectionHeading title="Leaders and followers" />
+            <SearchField label="Search by name or email" value={query} onChangeText={setQuery} />
+          </>
+        )}
+      </ListScreen>
+      {openSheet === 'invite' ? (
+        <InviteSheet onClose={closeSheet} />
+      ) : (
+        openSheet && <TeamMemberSheet member={openSheet} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { includesRole } from '@prelude/domain/access/roles';
+import type { Account, Follow } from '@prelude/domain/accounts/accountSchemas';
+import { NetworkError } from '../../ports/apiClient';
+import type { PersistentMap } from '../../stores/persistentMap';
+import type { Snapshot } from '../../stores/storedValues';
+import { callApi, readConsistently, sendSessionRequest } from '../api/callApi';
+import { getErrorMessage } from '../errors';
+import { getAccount, type Session } from '../session/session';
+import {
+  ANNOUNCEMENT_LIST,
+  PUBLISHED_PROGRAM_LIST,
+  reloadEarlierPages,
+  WORKING_PROGRAM_LIST,
+} from './earlierPages';
+import { storeAccount } from './storeAccount';
+import { adoptAccountView, refreshLastViewedProgram, updateWardView, uploadLastView } from './wardViews';
+
+/** Returns whether the snapshot changed. */
+async function refreshSnapshot<Body>(
+  session: Session,
+  wardId: string,
+  resource: string,
+  store: PersistentMap<Snapshot<Body>>,
+): Promise<boolean> {
+  const { status, body, etag } = await readConsistently(session, () =>
+    sendSessionRequest<Body>(session, {
+      method: 'GET',
+      path: `/wards/${wardId}/${resource}`,
+      etag: store.get(wardId)?.etag,
+    }),
+  );
+  if (status === 304) return false;
+  await store.set(wardId, { body, etag });
+  return true;
+}
+
+async function refreshContent(session: Session, follow: Follow): Promise<void> {
+  const { wardId } = follow;
+  await adoptAccountView(session, follow);
+  const hasChanged = await refreshSnapshot(session, wardId, 'content', session.stores.content);
+  await updateWardView(session, wardId, { refreshedAt: Date.now() });
+  if (hasChanged) {
+    await refreshLastViewedProgram(session, wardId);
+    await reloadEarlierPages(session, PUBLISHED_PROGRAM_LIST, wardId);
+    await reloadEarlierPages(session, ANNOUNCEMENT_LIST, wardId);
+  }
+  await uploadLastView(session, wardId);
+}
+
+async function refreshLeaderData(session: Session, { wardId, role }: Follow): Promise<void> {
+  if (role === 'member') return;
+  const hasChanged = await refreshSnapshot(session, wardId, 'workspace', session.stores.workspace);
+  if (!includesRole(role, 'editor')) return;
+  if (hasChanged) await reloadEarlierPages(session, WORKING_PROGRAM_LIST, wardId);
+  await refreshSnapshot(session, wardId, 'usage', session.stores.usage);
+}
+
+async function refreshEverything(session: Session): Promise<void> {
+  await storeAccount(
+    session,
+    await readConsistently(session, () => callApi<Account>(session, { method: 'GET', path: '/me' })),
+  );
+  const refreshes = getAccount(session).follows.flatMap((follow) => [
+    refreshContent(session, follow),
+    refreshLeaderData(session, follow),
+  ]);
+  // Every request must settle before the next refresh starts, or an older response could overwrite a newer one.
+  await Promise.allSettled(refreshes);
+  await Promise.all(refreshes);
+}
+
+/** Updates the cache of every followed ward. It never rejects: a failure goes to the status store. */
+export function refreshCache(session: Session): Promise<void> {
+  return session.runRefresh(async () => {
+    try {
+      await refreshEverything(session);
+      session.stores.status.setState({ refreshError: null });
+    } catch (error) {
+      session.stores.status.setState({
+        refreshError: error instanceof NetworkError ? null : getErrorMessage(error),
+      });
+    }
+  });
+}

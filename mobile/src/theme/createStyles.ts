@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import { useTheme, type Theme } from './ThemeProvider';
+
+/** Returns a hook that yields the styles for the current theme. They are built once per theme. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles,
+) {
+  const stylesByTheme = new WeakMap<Theme, Styles>();
+  return function useStyles(): Styles {
+    const theme = useTheme();
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create(buildStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  };
+}
