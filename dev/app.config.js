@@ -1,0 +1,3 @@
+const appConfig = require('@prelude/mobile/app.config');
+
+module.exports = { ...appConfig, name: 'Prelude (dev)', extra: { apiPort: process.env.PORT } };
