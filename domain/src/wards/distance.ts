@@ -38,5 +38,6 @@ export function computeBoundingBoxes(center: Coordinates, radiusKm: number): Bou
 
 /** "3.2 km (2.0 mi) away". */
 export function formatDistance(distanceKm: number): string {
+  if (distanceKm < 0.1) return 'Less than 0.1 km away';
   return `${distanceKm.toFixed(1)} km (${(distanceKm / KM_PER_MILE).toFixed(1)} mi) away`;
 }

@@ -5,9 +5,9 @@ export type MeetingSchedule = Pick<Ward, 'meetingWeekday' | 'meetingTime' | 'tim
 
 /** "America/Denver" becomes "Mountain Time". */
 export function formatTimeZone(timeZone: string): string {
-  const parts = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'long' }).formatToParts();
-  const zoneName = parts.find((part) => part.type === 'timeZoneName')?.value ?? timeZone;
-  return zoneName.replace(/ (Standard|Daylight|Summer) /, ' ');
+  // Not formatToParts: on iOS, Hermes splits the zone name at its first space.
+  const dateAndZone = new Intl.DateTimeFormat('en-US', { timeZone, timeZoneName: 'long' }).format();
+  return dateAndZone.replace(/^[\d/]+,?\s/, '').replace(/ (Standard|Daylight|Summer) /, ' ');
 }
 
 /** "Sundays at 9:00 AM". */
