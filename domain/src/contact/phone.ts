@@ -25,8 +25,9 @@ function hasSecondNumber(text: string): boolean {
 export function normalizePhone(text: string | null): string | null {
   const number = (text ?? '').normalize('NFKC').replace(DIRECTION_MARKS, '').trim().replace(EXTENSION, '');
   if (!PHONE_NUMBER.test(number) || hasSecondNumber(number)) return null;
-  const digits = extractDigits(number);
-  if (digits.length < MIN_DIGIT_COUNT || digits.length > MAX_DIGIT_COUNT) return null;
+  const hasCountryCode = number.includes('+');
   // "+44 (0)20…" shows the trunk prefix, which is not dialled after a country code.
-  return number.includes('+') ? `+${extractDigits(number.replace('(0)', ''))}` : digits;
+  const digits = extractDigits(hasCountryCode ? number.replace('(0)', '') : number);
+  if (digits.length < MIN_DIGIT_COUNT || digits.length > MAX_DIGIT_COUNT) return null;
+  return hasCountryCode ? `+${digits}` : digits;
 }

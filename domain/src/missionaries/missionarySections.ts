@@ -14,18 +14,20 @@ export function getSection(missionary: Missionary, today: string): MissionarySec
   return missionary.kind === 'servingHere' ? 'servingHere' : 'fromOurWard';
 }
 
-/** Soonest home first; under "returned", most recently home first. */
+function compareByEndDate(left: Missionary, right: Missionary): number {
+  return compareByDate({ date: left.endDate ?? OPEN_END_DATE }, { date: right.endDate ?? OPEN_END_DATE });
+}
+
+/** Soonest home first; under "returned", most recently home first. Equal dates are in name order. */
 export function listSection<Entry extends Missionary>(
   missionaries: readonly Entry[],
   section: MissionarySection,
   today: string,
 ): Entry[] {
-  const entries = missionaries
+  const direction = section === 'returned' ? -1 : 1;
+  return missionaries
     .filter((missionary) => getSection(missionary, today) === section)
-    .sort((left, right) =>
-      compareByDate({ date: left.endDate ?? OPEN_END_DATE }, { date: right.endDate ?? OPEN_END_DATE }),
-    );
-  return section === 'returned' ? entries.reverse() : entries;
+    .sort((left, right) => direction * compareByEndDate(left, right) || left.name.localeCompare(right.name));
 }
 
 /** Rotates weekly through those who are serving away and can be written to. */
