@@ -64,9 +64,9 @@ function buildSections({
     ...listSection(missionaries, 'fromOurWard', readingDate),
     ...listSection(missionaries, 'servingHere', readingDate),
   ];
-  const missionaryEntries = serving.map(({ name, mission, email, phone }) => ({
+  const missionaryEntries = serving.map(({ name, mission, email, mailingAddress, phone }) => ({
     title: name,
-    lines: [joinDetails([mission, email, phone])],
+    lines: [joinDetails([mission, email ?? splitNonEmptyLines(mailingAddress ?? '').join(', '), phone])],
   }));
   return [
     { heading: 'Announcements', entries: announcementEntries },
@@ -74,10 +74,16 @@ function buildSections({
   ].filter((section) => section.entries.length > 0);
 }
 
+/** Paper has no number tile, and a row's heading may be a performer, so the number goes with the title. */
+function addHymnNumberToTitle(item: ProgramItem): ProgramItem {
+  const { hymnNumber, hymnTitle } = item;
+  return hymnNumber !== null && hymnTitle ? { ...item, hymnTitle: `#${hymnNumber} ${hymnTitle}` } : item;
+}
+
 export function buildBulletin(source: BulletinSource): Bulletin {
   const { ward, program, isDraft, isConductorCopy } = source;
   const rows = program.items.map((item) => ({
-    ...toProgramRow(item),
+    ...toProgramRow(addHymnNumberToTitle(item)),
     privateLines: isConductorCopy ? splitNonEmptyLines(item.privateNote ?? '') : [],
   }));
   return {

@@ -1,4 +1,5 @@
 import { html, type SafeHtml } from '../text/html';
+import { joinDetails } from '../text/wording';
 import type { Bulletin, BulletinSection } from './bulletin';
 import { buildBulletinCss } from './bulletinCss';
 import { renderPageDocument } from './pageDocument';
@@ -10,18 +11,18 @@ function renderLine(label: string, value: string): SafeHtml {
   </div>`;
 }
 
-function renderRow({
-  label,
-  heading,
-  details,
-  hymnNumber,
-  privateLines,
-}: Bulletin['rows'][number]): SafeHtml {
-  const value = hymnNumber === null ? heading : `#${hymnNumber}\u2002${heading}`;
-  return html`<div class="row ${!label && 'centered'}">
-    ${label ? renderLine(label, value) : html`<p class="value">${value}</p>`}
+function renderRow({ type, label, heading, details, privateLines }: Bulletin['rows'][number]): SafeHtml {
+  return html`<div class="row ${type} ${!label && 'centered'}">
+    ${label ? renderLine(label, heading) : html`<p class="value">${heading}</p>`}
     ${details.map((detail) => html`<p class="detail">${detail}</p>`)}
-    ${privateLines.map((line) => html`<p class="private">${line}</p>`)}
+    ${privateLines.length > 0 && html`<p class="private">${privateLines.join('\n')}</p>`}
+  </div>`;
+}
+
+function renderOfficer({ label, name }: Bulletin['officers'][number]): SafeHtml {
+  return html`<div>
+    <dt>${label}</dt>
+    <dd>${name}</dd>
   </div>`;
 }
 
@@ -33,27 +34,27 @@ function renderSection({ heading, entries }: BulletinSection): SafeHtml {
         ${lines.map((line) => html`<p>${line}</p>`)}
       </div>`,
   );
-  return html`<div class="group">
+  return html`<section>
     <h2>${heading}</h2>
     <div class="entries">${renderedEntries}</div>
-  </div>`;
+  </section>`;
 }
 
 function renderCopy(bulletin: Bulletin): SafeHtml {
-  const officerRows = bulletin.officers.map(
-    ({ label, name }) => html`<div class="row">${renderLine(label, name)}</div>`,
-  );
+  const { marks, officers, theme, streamUrl } = bulletin;
   return html`<article>
-    <header>
-      ${bulletin.marks.map((mark) => html`<p class="mark">${mark}</p>`)}
-      <h1>${bulletin.wardName}</h1>
-      <p class="title">${bulletin.title}</p>
-      <p>${bulletin.schedule}</p>
-      <p class="theme">${bulletin.theme}</p>
-    </header>
-    ${officerRows.length > 0 && html`<div class="group">${officerRows}</div>`}
-    <div class="group">${bulletin.rows.map(renderRow)}</div>
-    ${bulletin.streamUrl && html`<p class="row centered">Join online: ${bulletin.streamUrl}</p>`}
+    <div class="program">
+      <header>
+        ${marks.length > 0 && html`<p class="mark">${joinDetails(marks)}</p>`}
+        <h1>${bulletin.wardName}</h1>
+        <p class="title">${bulletin.title}</p>
+        <p>${bulletin.schedule}</p>
+        ${theme && html`<p class="theme">${theme}</p>`}
+        <div class="ornament"><span></span></div>
+      </header>
+      ${officers.length > 0 && html`<dl>${officers.map(renderOfficer)}</dl>`} ${bulletin.rows.map(renderRow)}
+      ${streamUrl && html`<p class="row centered">Join online: ${streamUrl}</p>`}
+    </div>
     ${bulletin.sections.map(renderSection)}
   </article>`;
 }
@@ -68,7 +69,7 @@ export function renderBulletinDocument(
   return renderPageDocument({
     title: `${bulletin.wardName} – ${bulletin.schedule}`,
     css: buildBulletinCss(layout, bulletin.sections.length > 0),
-    body: html`<div class="copies">${copy}${isTwoToASheet && copy}</div>`,
+    body: html`${copy}${isTwoToASheet && copy}`,
     ...(isTwoToASheet ? { width: height, height: width } : { width, height }),
   });
 }

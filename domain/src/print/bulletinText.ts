@@ -1,8 +1,7 @@
 import type { Bulletin } from './bulletin';
 
-function renderRow({ label, heading, details, hymnNumber }: Bulletin['rows'][number]): string {
-  const name = hymnNumber === null ? heading : `${heading} (#${hymnNumber})`;
-  return [label, [name, ...details].join(' – ')].filter(Boolean).join(': ');
+function renderRow({ label, heading, details }: Bulletin['rows'][number]): string {
+  return [label, [heading, ...details].join(' – ')].filter(Boolean).join(': ');
 }
 
 /** Never includes private notes, since the text leaves the app. */
