@@ -17,6 +17,9 @@ export function createHttpApiClient(serverUrl: string): ApiClient {
         data: method === 'GET' ? undefined : (body ?? {}),
         headers: { authorization: token && `Bearer ${token}`, 'if-none-match': etag },
         timeout: REQUEST_TIMEOUT_MS,
+        // By default axios returns a body that is not JSON as a string, which would then replace the cache.
+        responseType: 'json',
+        transitional: { silentJSONParsing: false },
         validateStatus: () => true,
       }).catch((cause: unknown) => {
         throw new NetworkError({ cause });

@@ -11,6 +11,8 @@ interface DatedProgram {
 export interface LastView {
   programId: string;
   viewedAt: number;
+  /** It was the current program when viewed, so the reader had not chosen another week. */
+  wasCurrent: boolean;
 }
 
 /** The first of `programs` (sorted by date) on or after `today`. */
@@ -21,7 +23,11 @@ export function findCurrentProgram<Entry extends DatedProgram>(
   return programs.find((program) => program.date >= today);
 }
 
-/** The last viewed program, unless it is past, was last viewed before today, and a current one exists. */
+/**
+ * The last viewed program, unless a current one exists and either:
+ * - `lastView.wasCurrent`, since an earlier week may have been published after that view; or
+ * - `lastView` is from before today, and its program is past or there is a program today.
+ */
 export function selectLaunchProgram<Entry extends DatedProgram>(
   programs: readonly Entry[],
   lastView: LastView | undefined,
@@ -30,8 +36,12 @@ export function selectLaunchProgram<Entry extends DatedProgram>(
   const currentProgram = findCurrentProgram(programs, today);
   const viewedProgram = programs.find((program) => program.id === lastView?.programId);
   if (!lastView || !viewedProgram) return currentProgram;
-  const isStale = viewedProgram.date < today && getWardDate(lastView.viewedAt, timeZone) < today;
-  return isStale && currentProgram ? currentProgram : viewedProgram;
+  if (!currentProgram) return viewedProgram;
+  if (lastView.wasCurrent) return currentProgram;
+
+  const wasViewedBeforeToday = getWardDate(lastView.viewedAt, timeZone) < today;
+  const isStale = wasViewedBeforeToday && (viewedProgram.date < today || currentProgram.date === today);
+  return isStale ? currentProgram : viewedProgram;
 }
 
 /** "Today", "This Sunday", "In 2 weeks", "Last Sunday" or "3 weeks ago". */

@@ -60,7 +60,7 @@ export async function loadAccountStores(storage: DeviceStorage, userId: string) 
     return createPersistentMap({
       initialValues,
       writeChanges,
-      onWriteFailure: () => status.setState({ hasStorageFailure: true }),
+      onWriteFailure: () => status.setState({ hasStorageFailure: !isClosed }),
     });
   }
 
@@ -80,7 +80,7 @@ export async function loadAccountStores(storage: DeviceStorage, userId: string) 
     earlierAnnouncements: createEarlierPagesStore<Announcement>(),
     // Keyed by write id.
     queue: openMap<QueuedWrite>('queue'),
-    // Keyed by the id of the record or ward that they concern.
+    // A key starts with the id of the record or ward that it concerns.
     drafts: openMap<Draft>('drafts'),
     notices: openMap<Notice>('notices'),
 

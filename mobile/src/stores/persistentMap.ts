@@ -11,7 +11,7 @@ export interface PersistentMap<Value> extends Omit<StoreApi<Record<string, Value
   get(key: string): Value | undefined;
   /** Updates memory at once, then the disk. It never rejects: a disk failure goes to `onWriteFailure`. */
   set(key: string, value: Value | undefined): Promise<void>;
-  /** Updates the disk, then memory. It rejects, leaving memory unchanged, if the disk write fails. */
+  /** Updates the disk, then memory. It rejects, leaving both unchanged, if the disk write fails. */
   commit(changes: MapChanges<Value>): Promise<void>;
 }
 
@@ -45,7 +45,14 @@ export function createPersistentMap<Value>({
       return writeChanges({ [key]: value }).catch(onWriteFailure);
     },
     async commit(changes) {
-      await writeChanges(changes);
+      try {
+        await writeChanges(changes);
+      } catch (error) {
+        // A browser's storage has no transactions: when it is full, the small entries of a batch still get written.
+        const previousValues = Object.keys(changes).map((key) => [key, store.getState()[key]] as const);
+        await writeChanges(Object.fromEntries(previousValues)).catch(onWriteFailure);
+        throw error;
+      }
       applyChanges(changes);
     },
   };

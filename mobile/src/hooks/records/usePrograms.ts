@@ -30,7 +30,13 @@ export function usePublishedPrograms() {
     ];
     return [...new Map(candidates.map((program) => [program.id, program])).values()].sort(compareByDate);
   }, [content, entries, lastViewedProgram]);
-  return { programs, paging };
+  const oldestLoadedProgram = entries?.at(-1) ?? content?.programs[0];
+  return {
+    programs,
+    paging,
+    /** The first of `programs` is an old last viewed one, and the pages that follow it are not loaded yet. */
+    hasGapAfterFirst: paging.hasMore && programs[0]?.id !== oldestLoadedProgram?.id,
+  };
 }
 
 /** What editors edit, sorted by date. */

@@ -1,6 +1,7 @@
 import { includesRole } from '@prelude/domain/access/roles';
 import { joinDetails } from '@prelude/domain/text/wording';
 import { formatTimestamp } from '@prelude/domain/time/dateLabels';
+import { useStore } from 'zustand';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
@@ -8,10 +9,11 @@ import { Card } from '../../components/Card';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { ScrollScreen } from '../../components/layouts/ScrollScreen';
 import { Row } from '../../components/Stack';
+import { Banner } from '../../components/states/Banner';
 import { MessageCard } from '../../components/states/MessageCard';
 import { useAction } from '../../hooks/useAction';
 import { useManualSync } from '../../hooks/useBackgroundSync';
-import { useAccount, useQueuedWrites } from '../../hooks/useSession';
+import { useAccount, useQueuedWrites, useSession } from '../../hooks/useSession';
 import type { QueuedWrite } from '../../stores/queuedWrite';
 import { NoticeBanners } from '../status/StatusBanners';
 import { ParkedWriteActions } from './ParkedWriteActions';
@@ -49,7 +51,11 @@ function RecordWritesCard({
         ])}
       </AppText>
       {firstWrite.refusal ? (
-        <ParkedWriteActions write={firstWrite} canEdit={canEdit} />
+        <ParkedWriteActions
+          write={firstWrite}
+          hasSave={recordWrites.some(({ action }) => action === 'save')}
+          canEdit={canEdit}
+        />
       ) : (
         <Row>
           <Badge label="Waiting to send" tone="warning" />
@@ -61,6 +67,7 @@ function RecordWritesCard({
 
 export function OutboxScreen() {
   const writes = useQueuedWrites();
+  const isOffline = useStore(useSession().stores.status, (status) => status.isOffline);
   const syncNow = useManualSync();
   const { runTask, isBusy } = useAction();
   const firstWrites = writes.filter(
@@ -77,6 +84,14 @@ export function OutboxScreen() {
         )
       }
     >
+      {isOffline && isAnyWaiting && (
+        <Banner
+          tone="warning"
+          icon="cloud-offline-outline"
+          title="No connection right now"
+          message="Prelude sends these when it’s open and back online."
+        />
+      )}
       <NoticeBanners />
       {writes.length === 0 && (
         <MessageCard

@@ -12,7 +12,15 @@ import {
 import { selectWard } from '../../services/wards/follows';
 import type { QueuedWrite } from '../../stores/queuedWrite';
 
-export function ParkedWriteActions({ write, canEdit }: { write: QueuedWrite; canEdit: boolean }) {
+interface ParkedWriteActionsProps {
+  /** The write that the server refused. */
+  write: QueuedWrite;
+  /** Whether `write` or one parked behind it is a save. */
+  hasSave: boolean;
+  canEdit: boolean;
+}
+
+export function ParkedWriteActions({ write, hasSave, canEdit }: ParkedWriteActionsProps) {
   const session = useSession();
   const navigation = useRootNavigation();
   const { runTask, error } = useAction();
@@ -48,7 +56,7 @@ export function ParkedWriteActions({ write, canEdit }: { write: QueuedWrite; can
         {canEdit && !wasDeleted && write.action !== 'import' && (
           <Button label="Fix" variant="primary" onPress={openRecord} />
         )}
-        {wasDeleted && write.action === 'save' && (
+        {wasDeleted && hasSave && (
           <Button
             label="Save as new"
             variant="primary"

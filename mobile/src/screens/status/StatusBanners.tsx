@@ -13,14 +13,15 @@ export function ConnectionBanners() {
   const { timeZone } = useWard().ward;
   const { isOffline, refreshError, hasStorageFailure } = useStore(stores.status);
   const refreshedAt = useWardEntry(stores.wardViews)?.refreshedAt;
+  const hasSavedCopy = useWardEntry(stores.content) !== undefined;
   return (
     <>
-      {isOffline && refreshedAt !== undefined && (
+      {isOffline && hasSavedCopy && (
         <Banner
           tone="warning"
           icon="cloud-offline-outline"
           title="Offline – showing saved copy"
-          message={`Saved ${formatTimestamp(refreshedAt, timeZone)}`}
+          message={refreshedAt === undefined ? undefined : `Saved ${formatTimestamp(refreshedAt, timeZone)}`}
         />
       )}
       {!isOffline && <ErrorBanner message={refreshError} />}
@@ -37,11 +38,11 @@ export function ConnectionBanners() {
   );
 }
 
-/** With `recordId`, only the notice about that record. */
+/** With `recordId`, only the notices about that record. */
 export function NoticeBanners({ recordId }: { recordId?: string }) {
   const { notices } = useSession().stores;
   return Object.entries(useStore(notices))
-    .filter(([key]) => recordId === undefined || key === recordId)
+    .filter(([key]) => recordId === undefined || key.startsWith(recordId))
     .map(([key, notice]) => (
       <Banner
         key={key}

@@ -23,5 +23,6 @@ export async function awaitDelivery(session: Session, recordId: string): Promise
   const remainingWrites = listRecordWrites(session, recordId);
   if (remainingWrites.some((write) => write.refusal)) return 'refused';
   if (remainingWrites.length > 0) return 'waiting';
-  return notices.get(recordId) === previousNotice ? 'sent' : 'conflicted';
+  const notice = notices.get(recordId);
+  return notice && notice !== previousNotice ? 'conflicted' : 'sent';
 }

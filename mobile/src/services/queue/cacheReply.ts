@@ -3,9 +3,8 @@ import type { Missionary } from '@prelude/domain/missionaries/missionarySchemas'
 import type { Person } from '@prelude/domain/people/personSchemas';
 import type { Template, WorkingProgram } from '@prelude/domain/programs/programSchemas';
 import type { AccountStores } from '../../stores/accountStores';
-import type { PersistentMap } from '../../stores/persistentMap';
 import type { QueuedWrite } from '../../stores/queuedWrite';
-import type { Snapshot } from '../../stores/storedValues';
+import { patchSnapshot } from '../sync/patchSnapshot';
 
 interface Revisioned {
   id: string;
@@ -21,16 +20,6 @@ function mergeReply<Entry extends Revisioned>(
   if (!reply) return entries.filter((entry) => entry.id !== recordId);
   if (!entries.some((entry) => entry.id === recordId)) return [...entries, reply];
   return entries.map((entry) => (entry.id === recordId && entry.revision <= reply.revision ? reply : entry));
-}
-
-async function patchSnapshot<Body>(
-  store: PersistentMap<Snapshot<Body>>,
-  wardId: string,
-  computeChanges: (body: Body) => Partial<Body>,
-) {
-  const snapshot = store.get(wardId);
-  if (snapshot)
-    await store.set(wardId, { etag: null, body: { ...snapshot.body, ...computeChanges(snapshot.body) } });
 }
 
 function cacheProgram(

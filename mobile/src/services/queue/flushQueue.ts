@@ -5,7 +5,7 @@ import { callApi } from '../api/callApi';
 import { ApiRefusal } from '../api/sendRequest';
 import type { Session } from '../session/session';
 import { cacheReply } from './cacheReply';
-import { buildConflictNotice } from './conflictNotice';
+import { updateConflictNotices } from './conflictNotice';
 import { listRecordWrites } from './enqueueWrites';
 import { buildWriteRequest } from './writeRequest';
 
@@ -34,12 +34,10 @@ async function acknowledgeWrite(
     ({ sequence }) => sequence > write.sequence,
   );
   const cancelledPublish = isSuperseded && laterWrites[0]?.action === 'publish' ? laterWrites[0] : undefined;
-  if (outcome !== 'applied') {
-    await stores.notices.set(
-      write.recordId,
-      buildConflictNotice(write, outcome, cancelledPublish !== undefined),
-    );
-  }
+  await updateConflictNotices(stores, write, {
+    outcome,
+    wasPublishCancelled: cancelledPublish !== undefined,
+  });
 
   const changes: MapChanges<QueuedWrite> = {};
   for (const laterWrite of laterWrites) {
@@ -56,17 +54,26 @@ function isPermanentRefusal(error: unknown): error is ApiRefusal {
   return error instanceof ApiRefusal && ![401, 408, 429].includes(error.status) && error.status < 500;
 }
 
+async function parkWrite(
+  { stores: { queue } }: Session,
+  write: QueuedWrite,
+  { code, message }: ApiRefusal,
+): Promise<void> {
+  // Unfollowing the ward discards a write even while its request is in flight.
+  if (!queue.get(write.writeId)) return;
+  const isAlreadyAbsent = write.action === 'delete' && code === 'not_found';
+  await queue.commit({
+    [write.writeId]: isAlreadyAbsent ? undefined : { ...write, refusal: { code, message } },
+  });
+}
+
 async function sendWrite(session: Session, write: QueuedWrite): Promise<void> {
   try {
     const reply = await callApi<WriteReply<object>>(session, buildWriteRequest(write, Date.now()));
     await session.runQueueChange(() => acknowledgeWrite(session, write, reply));
   } catch (error) {
     if (!isPermanentRefusal(error)) throw error;
-    const isAlreadyAbsent = write.action === 'delete' && error.code === 'not_found';
-    const parkedWrite = { ...write, refusal: { code: error.code, message: error.message } };
-    await session.runQueueChange(() =>
-      session.stores.queue.commit({ [write.writeId]: isAlreadyAbsent ? undefined : parkedWrite }),
-    );
+    await session.runQueueChange(() => parkWrite(session, write, error));
   }
 }
 

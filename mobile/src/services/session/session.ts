@@ -19,6 +19,8 @@ interface SessionOptions extends Pick<Adapters, 'api' | 'createId'> {
 export interface Session extends SessionOptions {
   /** Serializes read-modify-write changes to the queue. */
   runQueueChange: SerialRunner;
+  /** Serializes loads of earlier pages, each of which continues from the result of the one before. */
+  runPageLoad: SerialRunner;
   runFlush: CoalescingRunner;
   runRefresh: CoalescingRunner;
   acknowledgedWriteCount: number;
@@ -30,6 +32,7 @@ export function createSession(options: SessionOptions): Session {
   return {
     ...options,
     runQueueChange: createSerialRunner(),
+    runPageLoad: createSerialRunner(),
     runFlush: createCoalescingRunner(),
     runRefresh: createCoalescingRunner(),
     acknowledgedWriteCount: 0,

@@ -55,31 +55,34 @@ async function fetchNextPage<Entry>(
   return { entries: [...entries, ...newestFirst], hasMore: page.length === PAGE_SIZE };
 }
 
-export async function loadEarlierPage<Entry>(
+export function loadEarlierPage<Entry>(
   session: Session,
   list: PagedList<Entry>,
   wardId: string,
 ): Promise<void> {
   const store = list.getStore(session.stores);
-  store.setState({
-    [wardId]: await fetchNextPage(session, list, wardId, store.getState()[wardId]?.entries ?? []),
+  return session.runPageLoad(async () => {
+    const loadedEntries = store.getState()[wardId]?.entries ?? [];
+    store.setState({ [wardId]: await fetchNextPage(session, list, wardId, loadedEntries) });
   });
 }
 
 /** Call after the snapshot has changed, since any of the loaded pages may have changed with it. */
-export async function reloadEarlierPages<Entry>(
+export function reloadEarlierPages<Entry>(
   session: Session,
   list: PagedList<Entry>,
   wardId: string,
 ): Promise<void> {
   const store = list.getStore(session.stores);
-  const stalePages = store.getState()[wardId];
-  if (!stalePages) return;
-  let pages = await fetchNextPage(session, list, wardId, []);
-  while (pages.hasMore && pages.entries.length < stalePages.entries.length) {
-    pages = await fetchNextPage(session, list, wardId, pages.entries);
-  }
-  store.setState({ [wardId]: pages });
+  return session.runPageLoad(async () => {
+    const stalePages = store.getState()[wardId];
+    if (!stalePages) return;
+    let pages = await fetchNextPage(session, list, wardId, []);
+    while (pages.hasMore && pages.entries.length < stalePages.entries.length) {
+      pages = await fetchNextPage(session, list, wardId, pages.entries);
+    }
+    store.setState({ [wardId]: pages });
+  });
 }
 
 /** Loads pages of working copies until `program`'s is among them. */

@@ -15,13 +15,18 @@ import {
 import { storeAccount } from './storeAccount';
 import { adoptAccountView, refreshLastViewedProgram, updateWardView, uploadLastView } from './wardViews';
 
-/** Returns whether the snapshot changed. */
+interface SnapshotRefresh<Body> {
+  wardId: string;
+  resource: string;
+  store: PersistentMap<Snapshot<Body>>;
+  /** Reloads the data that has no ETag of its own. It runs only if the snapshot changed. */
+  refreshDependents?: () => Promise<void>;
+}
+
 async function refreshSnapshot<Body>(
   session: Session,
-  wardId: string,
-  resource: string,
-  store: PersistentMap<Snapshot<Body>>,
-): Promise<boolean> {
+  { wardId, resource, store, refreshDependents }: SnapshotRefresh<Body>,
+): Promise<void> {
   const { status, body, etag } = await readConsistently(session, () =>
     sendSessionRequest<Body>(session, {
       method: 'GET',
@@ -29,30 +34,45 @@ async function refreshSnapshot<Body>(
       etag: store.get(wardId)?.etag,
     }),
   );
-  if (status === 304) return false;
+  if (status === 304) return;
   await store.set(wardId, { body, etag });
-  return true;
+  try {
+    await refreshDependents?.();
+  } catch (error) {
+    // With the ETag kept, the next refresh would get a 304 and leave the dependents stale.
+    const snapshot = store.get(wardId);
+    if (snapshot) await store.set(wardId, { ...snapshot, etag: null });
+    throw error;
+  }
 }
 
 async function refreshContent(session: Session, follow: Follow): Promise<void> {
   const { wardId } = follow;
   await adoptAccountView(session, follow);
-  const hasChanged = await refreshSnapshot(session, wardId, 'content', session.stores.content);
+  await refreshSnapshot(session, {
+    wardId,
+    resource: 'content',
+    store: session.stores.content,
+    async refreshDependents() {
+      await refreshLastViewedProgram(session, wardId);
+      await reloadEarlierPages(session, PUBLISHED_PROGRAM_LIST, wardId);
+      await reloadEarlierPages(session, ANNOUNCEMENT_LIST, wardId);
+    },
+  });
   await updateWardView(session, wardId, { refreshedAt: Date.now() });
-  if (hasChanged) {
-    await refreshLastViewedProgram(session, wardId);
-    await reloadEarlierPages(session, PUBLISHED_PROGRAM_LIST, wardId);
-    await reloadEarlierPages(session, ANNOUNCEMENT_LIST, wardId);
-  }
   await uploadLastView(session, wardId);
 }
 
 async function refreshLeaderData(session: Session, { wardId, role }: Follow): Promise<void> {
   if (role === 'member') return;
-  const hasChanged = await refreshSnapshot(session, wardId, 'workspace', session.stores.workspace);
-  if (!includesRole(role, 'editor')) return;
-  if (hasChanged) await reloadEarlierPages(session, WORKING_PROGRAM_LIST, wardId);
-  await refreshSnapshot(session, wardId, 'usage', session.stores.usage);
+  await refreshSnapshot(session, {
+    wardId,
+    resource: 'workspace',
+    store: session.stores.workspace,
+    refreshDependents: () => reloadEarlierPages(session, WORKING_PROGRAM_LIST, wardId),
+  });
+  if (includesRole(role, 'editor'))
+    await refreshSnapshot(session, { wardId, resource: 'usage', store: session.stores.usage });
 }
 
 async function refreshEverything(session: Session): Promise<void> {

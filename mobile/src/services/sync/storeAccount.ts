@@ -1,23 +1,34 @@
 import { describeAssignment, includesRole, type Role } from '@prelude/domain/access/roles';
-import type { Account } from '@prelude/domain/accounts/accountSchemas';
+import type { Account, Follow } from '@prelude/domain/accounts/accountSchemas';
+import { redactIfReturned } from '@prelude/domain/missionaries/returnedMissionary';
+import { getWardDate } from '@prelude/domain/time/wardTime';
 import type { AccountStores } from '../../stores/accountStores';
 import type { Session } from '../session/session';
+import { patchSnapshot } from './patchSnapshot';
 
 /** Queued writes are kept: the server refuses them, and the user then sees why and discards them. */
 async function eraseLeaderData(stores: AccountStores, wardId: string, remainingRole: Role): Promise<void> {
   stores.earlierWorkingPrograms.setState({ [wardId]: undefined });
   stores.earlierAnnouncements.setState({ [wardId]: undefined });
-  // An editor's content snapshot includes the contact details of returned missionaries.
-  for (const store of [stores.content, stores.workspace, stores.usage]) await store.set(wardId, undefined);
+  for (const store of [stores.workspace, stores.usage]) await store.set(wardId, undefined);
   for (const [key, draft] of Object.entries(stores.drafts.getState())) {
     const isStillEditable = remainingRole === 'auxiliary' && draft.kind === 'announcement';
     if (draft.wardId === wardId && !isStillEditable) await stores.drafts.set(key, undefined);
   }
 }
 
+/** An editor's content snapshot includes the contact details of returned missionaries. */
+function redactContent(stores: AccountStores, { wardId, ward }: Follow): Promise<void> {
+  const today = getWardDate(Date.now(), ward.timeZone);
+  return patchSnapshot(stores.content, wardId, ({ missionaries }) => ({
+    missionaries: missionaries.map((missionary) => redactIfReturned(missionary, today)),
+  }));
+}
+
 export async function eraseWardData(stores: AccountStores, wardId: string): Promise<void> {
   await eraseLeaderData(stores, wardId, 'member');
   stores.earlierPrograms.setState({ [wardId]: undefined });
+  await stores.content.set(wardId, undefined);
   await stores.wardViews.set(wardId, undefined);
   await stores.notificationChoices.set(wardId, undefined);
 }
@@ -34,7 +45,10 @@ export async function storeAccount({ stores }: Session, account: Account): Promi
           'You unfollowed it on another device, an admin removed you, or the ward was deleted. Its saved copy was removed from this device.',
       });
     } else if (!includesRole(follow.role, previousRole)) {
-      if (follow.role !== 'editor') await eraseLeaderData(stores, wardId, follow.role);
+      if (follow.role !== 'editor') {
+        await eraseLeaderData(stores, wardId, follow.role);
+        await redactContent(stores, follow);
+      }
       await stores.notices.set(wardId, {
         title: `Your role in ${ward.name} changed`,
         message: `It is now: ${describeAssignment(follow)}. What only your earlier role could see was removed from this device.`,

@@ -9,8 +9,12 @@ export function updateWardView({ stores }: Session, wardId: string, changes: War
   return stores.wardViews.set(wardId, { ...stores.wardViews.get(wardId), ...changes });
 }
 
-export function recordProgramView(session: Session, program: Program): Promise<void> {
-  const lastView = { programId: program.id, viewedAt: Date.now() };
+export function recordProgramView(
+  session: Session,
+  program: Program,
+  { isCurrent }: { isCurrent: boolean },
+): Promise<void> {
+  const lastView = { programId: program.id, viewedAt: Date.now(), wasCurrent: isCurrent };
   return updateWardView(session, program.wardId, {
     lastView,
     lastViewedProgram: program,
@@ -47,7 +51,7 @@ export async function adoptAccountView(
   { wardId, lastViewedProgramId, lastViewedAt }: Follow,
 ): Promise<void> {
   if (session.stores.wardViews.get(wardId) || !lastViewedProgramId || !lastViewedAt) return;
-  const lastView = { programId: lastViewedProgramId, viewedAt: Date.parse(lastViewedAt) };
+  const lastView = { programId: lastViewedProgramId, viewedAt: Date.parse(lastViewedAt), wasCurrent: false };
   await updateWardView(session, wardId, { lastView, isLastViewSynced: true });
 }
 
