@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { Platform } from 'react-native';
-import { registerServiceWorker } from './adapters/browser/serviceWorker';
+import type * as ServiceWorkerModule from './adapters/browser/serviceWorker';
 import { createAdapters } from './adapters/createAdapters';
 import { App } from './src/App';
 import { createAppServices } from './src/services/appServices';
@@ -14,4 +14,8 @@ if (!serverUrl) throw new Error('EXPO_PUBLIC_API_URL was not set when this app w
 const services = createAppServices(createAdapters(serverUrl));
 void startApp(services);
 registerRootComponent(() => createElement(App, { services }));
-if (Platform.OS === 'web') registerServiceWorker();
+
+if (Platform.OS === 'web') {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would put it in the phone bundles
+  (require('./adapters/browser/serviceWorker') as typeof ServiceWorkerModule).registerServiceWorker();
+}

@@ -17,6 +17,20 @@ const INPUT_STYLE: CSSProperties = {
 export function BrowserDateTimeInput({ mode, label, value, onChange, children }: DateTimeInputProps) {
   const { scheme, colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const [partialValue, setPartialValue] = useState<string | null>(null);
+
+  /** Typing the year 2027 passes through 0002, 0020 and 0202. Those stay in the input and are not reported. */
+  function handleChange(input: HTMLInputElement): void {
+    const isComplete = input.value !== '' && input.validity.valid;
+    setPartialValue(isComplete ? null : input.value);
+    if (isComplete) onChange(input.value);
+  }
+
+  function handleBlur(): void {
+    setIsFocused(false);
+    setPartialValue(null);
+  }
+
   return (
     <div
       style={{
@@ -29,13 +43,14 @@ export function BrowserDateTimeInput({ mode, label, value, onChange, children }:
       <input
         type={mode}
         aria-label={label}
-        value={value ?? ''}
+        value={partialValue ?? value ?? ''}
+        min={mode === 'date' ? '1900-01-01' : undefined}
         max={mode === 'date' ? '2999-12-31' : undefined}
         style={{ ...INPUT_STYLE, colorScheme: scheme }}
         onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
+        onBlur={handleBlur}
         onClick={({ currentTarget }) => currentTarget.showPicker()}
-        onChange={({ currentTarget }) => currentTarget.value && onChange(currentTarget.value)}
+        onChange={({ currentTarget }) => handleChange(currentTarget)}
       />
     </div>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { TextColor } from '../theme/palettes';
 import { useTheme } from '../theme/ThemeProvider';
 import { sizes, spacing } from '../theme/tokens';
@@ -21,6 +21,7 @@ interface ListRowProps {
   /** A pressable row shows a chevron unless this is another icon or null. */
   trailingIcon?: IconName | null;
   onPress?: () => void;
+  /** Must contain the caption, title, details and badge, in that order, for voice control. */
   accessibleName?: string;
 }
 
@@ -51,12 +52,11 @@ export function ListRow(props: ListRowProps) {
 
   const content = (
     <>
-      {leading ??
-        (icon && (
-          <View style={!isCompact && styles.iconCell}>
-            <Icon name={icon} color={titleColor === 'danger' ? 'danger' : 'accent'} />
-          </View>
-        ))}
+      {!leading && icon && (
+        <View style={!isCompact && styles.iconCell}>
+          <Icon name={icon} color={titleColor === 'danger' ? 'danger' : 'accent'} />
+        </View>
+      )}
       <View style={styles.body}>
         <View style={[styles.text, isCompact && styles.fullWidth]}>
           <RowText {...props} />
@@ -73,12 +73,26 @@ export function ListRow(props: ListRowProps) {
     </>
   );
 
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress)
+    return (
+      <View style={styles.row}>
+        {leading}
+        {content}
+      </View>
+    );
   const label = accessibleName ?? [caption, title, ...details, badge?.label].filter(Boolean).join(', ');
   return (
-    <Touchable label={label} onPress={onPress} style={styles.row}>
-      {content}
-    </Touchable>
+    <View style={styles.pressableRow}>
+      {/* It takes presses too, but is outside the button: a button's name must contain all of its visible text. */}
+      {leading !== undefined && (
+        <Pressable accessible={false} tabIndex={-1} onPress={() => onPress()} style={styles.leading}>
+          {leading}
+        </Pressable>
+      )}
+      <Touchable label={label} onPress={onPress} style={[styles.row, styles.button]}>
+        {content}
+      </Touchable>
+    </View>
   );
 }
 
@@ -90,6 +104,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  pressableRow: { flexDirection: 'row' },
+  leading: { justifyContent: 'center', paddingRight: spacing.md, paddingVertical: spacing.sm },
+  button: { flex: 1 },
   iconCell: { width: sizes.tile, alignItems: 'center' },
   // The badge wraps under the text when it would leave the text less than half of the row.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.xs },

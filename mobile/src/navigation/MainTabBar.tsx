@@ -65,22 +65,20 @@ export function MainTabBar({ state, navigation }: BottomTabBarProps) {
               onPress={() => navigation.navigate(name)}
               style={styles.tab}
             >
-              <View>
-                <Icon
-                  name={ICONS_BY_TAB[name][isActive ? 'active' : 'inactive']}
-                  color={color}
-                  size={showsLabels ? spacing.xl : sizes.largeIcon}
-                />
-                {count > 0 && (
-                  <Text allowFontScaling={false} style={styles.count}>
-                    {count > 9 ? '9+' : count}
-                  </Text>
-                )}
-              </View>
+              <Icon
+                name={ICONS_BY_TAB[name][isActive ? 'active' : 'inactive']}
+                color={color}
+                size={showsLabels ? spacing.xl : sizes.largeIcon}
+              />
               {showsLabels && (
                 <AppText variant="tab" color={color}>
                   {name}
                 </AppText>
+              )}
+              {count > 0 && (
+                <Text allowFontScaling={false} style={styles.count}>
+                  {count > 9 ? '9+' : count}
+                </Text>
               )}
             </Touchable>
           );
@@ -104,8 +102,9 @@ const useStyles = createStyles(({ colors }) => ({
   count: {
     ...TEXT_VARIANTS.tab,
     position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.md,
+    top: 0,
+    left: '50%',
+    marginLeft: spacing.sm,
     minWidth: spacing.lg,
     paddingHorizontal: spacing.xs,
     borderRadius: radius.round,

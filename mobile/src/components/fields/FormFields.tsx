@@ -1,5 +1,8 @@
+import { useRef } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import { DateTimeField, type DateTimeFieldProps } from './DateTimeField';
+import { ErrorAnchor } from './ErrorAnchor';
 import { TextField, type TextFieldProps } from './TextField';
 
 interface FormBinding<Values extends FieldValues, Output> {
@@ -14,14 +17,17 @@ export function FormTextField<Values extends FieldValues, Output>({
 }: FormBinding<Values, Output> & TextFieldProps) {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
+  const inputRef = useRef<TextInput>(null);
   return (
-    <TextField
-      {...fieldProps}
-      ref={ref}
-      value={value ?? ''}
-      onChangeText={onChange}
-      error={fieldState.error?.message}
-    />
+    <ErrorAnchor ref={ref} onFocus={() => inputRef.current?.focus()}>
+      <TextField
+        {...fieldProps}
+        ref={inputRef}
+        value={value ?? ''}
+        onChangeText={onChange}
+        error={fieldState.error?.message}
+      />
+    </ErrorAnchor>
   );
 }
 
@@ -31,12 +37,15 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   ...fieldProps
 }: FormBinding<Values, Output> & Omit<DateTimeFieldProps, 'value' | 'onChange'>) {
   const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange } = field;
   return (
-    <DateTimeField
-      {...fieldProps}
-      value={field.value ?? null}
-      onChange={field.onChange}
-      error={fieldState.error?.message}
-    />
+    <ErrorAnchor ref={ref}>
+      <DateTimeField
+        {...fieldProps}
+        value={value ?? null}
+        onChange={onChange}
+        error={fieldState.error?.message}
+      />
+    </ErrorAnchor>
   );
 }

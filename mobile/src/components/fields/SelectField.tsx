@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { createStyles } from '../../theme/createStyles';
 import { TEXT_VARIANTS } from '../../theme/textStyles';
 import { sizes } from '../../theme/tokens';
@@ -22,6 +22,11 @@ export function SelectField<Value extends string | number | null>({
   const [isActive, setIsActive] = useState(false);
   const selectedLabel = options.find((option) => option.value === value)?.label ?? '';
 
+  function toggleWheel(): void {
+    Keyboard.dismiss();
+    setIsActive(!isActive);
+  }
+
   const box = (
     <FieldBox hasError={Boolean(error)} isFocused={isActive}>
       <AppText style={styles.selection}>{selectedLabel}</AppText>
@@ -30,7 +35,8 @@ export function SelectField<Value extends string | number | null>({
   );
   const picker = (
     <Picker
-      aria-label={label}
+      // The native pickers ignore aria-label.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={String(value)}
       onValueChange={(_text, index) => options[index] && onChange(options[index].value)}
@@ -50,11 +56,7 @@ export function SelectField<Value extends string | number | null>({
     <FieldFrame label={label} hint={hint} error={error}>
       {Platform.OS === 'ios' ? (
         <>
-          <Touchable
-            label={`${label}: ${selectedLabel}`}
-            aria-expanded={isActive}
-            onPress={() => setIsActive(!isActive)}
-          >
+          <Touchable label={`${label}: ${selectedLabel}`} aria-expanded={isActive} onPress={toggleWheel}>
             {box}
           </Touchable>
           {isActive && picker}
@@ -72,5 +74,12 @@ export function SelectField<Value extends string | number | null>({
 const useStyles = createStyles(({ colors }) => ({
   selection: { flex: 1 },
   wheelItem: { color: colors.text },
-  transparent: { width: '100%', height: '100%', opacity: 0, fontSize: TEXT_VARIANTS.body.fontSize },
+  // TalkBack skips a view whose opacity is 0.
+  transparent: {
+    width: '100%',
+    height: '100%',
+    opacity: 0.02,
+    color: Platform.OS === 'android' ? 'transparent' : undefined,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+  },
 }));

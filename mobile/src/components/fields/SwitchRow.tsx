@@ -33,7 +33,8 @@ export function SwitchRow({ label, hint, value, onChange, isDisabled = false }: 
         )}
       </Pressable>
       <Switch
-        aria-label={label}
+        // The native switch ignores aria-label.
+        accessibilityLabel={label}
         value={value}
         disabled={isDisabled}
         onValueChange={onChange}

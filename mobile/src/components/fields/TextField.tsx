@@ -13,16 +13,28 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
   ref?: Ref<TextInput>;
 }
 
-export function TextField({ label, hint, error, icon, isLabelHidden, ...inputProps }: TextFieldProps) {
+export function TextField(props: TextFieldProps) {
+  const { label, hint, error, icon, isLabelHidden, value, onChangeText, ...inputProps } = props;
   const styles = useStyles();
   const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // In a sheet, `value` arrives one commit after the keystroke. Until new props do, a native input
+  // must keep the typed text, or its caret and autocorrect reset.
+  const [keystroke, setKeystroke] = useState<{ text: string; props: TextFieldProps }>();
+
+  function handleChangeText(text: string): void {
+    setKeystroke({ text, props });
+    onChangeText?.(text);
+  }
+
   return (
     <FieldFrame label={label} hint={hint} error={error} isLabelHidden={isLabelHidden}>
       <FieldBox isFocused={isFocused} hasError={Boolean(error)}>
         {icon && <Icon name={icon} color="soft" />}
         <TextInput
           {...inputProps}
+          value={keystroke?.props === props ? keystroke.text : value}
+          onChangeText={handleChangeText}
           aria-label={label}
           placeholderTextColor={colors.soft}
           keyboardAppearance={scheme}

@@ -26,6 +26,8 @@ export function OverlayHost() {
         {layers.map((layer) => (
           <View
             key={layer.id}
+            // If this view were flattened, the backdrop's zIndex would put it behind the scrim.
+            collapsable={false}
             style={[
               styles.layer,
               { paddingTop: insets.top + spacing.xl },

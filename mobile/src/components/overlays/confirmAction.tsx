@@ -3,7 +3,7 @@ import { createStyles } from '../../theme/createStyles';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Button, ButtonRow } from '../Button';
-import { removeLayer, upsertLayer } from './overlayStore';
+import { removeLayer, upsertLayer, useOverlayLayers } from './overlayStore';
 import { SlideIn } from './SlideIn';
 
 const LAYER_ID = 'confirmation';
@@ -56,6 +56,14 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
     const content = <ConfirmationDialog {...confirmation} onAnswer={handleAnswer} />;
     upsertLayer({ id: LAYER_ID, label: confirmation.title, content, onClose: () => handleAnswer(false) });
   });
+}
+
+/** Answers the open confirmation, if there is one, with false. */
+export function cancelConfirmation(): void {
+  useOverlayLayers
+    .getState()
+    .find(({ id }) => id === LAYER_ID)
+    ?.onClose();
 }
 
 const useStyles = createStyles(({ colors }) => ({
