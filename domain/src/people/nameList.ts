@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { LIMITS } from '../limits';
-import { isPlausibleName, parseNameCell } from './personName';
+import { inferNameColumn, parseHeading } from './nameColumns';
+import { classifyComma, isPlausibleName, parseNameCell } from './personName';
 
 export type NameListResult = { names: string[]; error?: undefined } | { names?: undefined; error: string };
 
@@ -9,70 +10,51 @@ interface Row {
   cells: string[];
 }
 
-type NameReader = (cells: string[]) => string;
+interface NameCell {
+  lineNumber: number;
+  text: string;
+}
 
-const FULL_NAME_HEADING = /^((full|preferred|member|display|individual)[ _-]?)?names?:?$|^members?$/i;
-const FIRST_NAME_HEADING = /^(first|given)([ _-]?names?)?$/i;
-const LAST_NAME_HEADING = /^((last|family)[ _-]?name|last|surname)$/i;
-const SUMMARY_ROW = /^(count|totals?)\b/i;
-const LIST_MARKER = /^([-*•–]|\d+[.)])\s+/;
-const GENDER_CELL = /^(fe)?male$/i;
+/** A directory's "Count: 7", or the letter above a section. */
+const NON_DATA_ROW = /^((count|totals?)\b(.*\d.*|:?)|[a-z])$/i;
+const LIST_MARKER = /^([-*•–]|\d+[.)])\s*/;
+/** The ASCII unit separator. Pasted text does not hold it, so each line stays one cell. */
+const NO_DELIMITER = '\x1f';
 
 const AMBIGUOUS_TABLE_MESSAGE =
-  'Prelude can’t tell which columns hold the names. Add a first row with the heading “Name”, or “First name” and “Last name”.';
+  'Prelude can’t tell which columns hold the names. Put one name on each line, or add a first row with the heading “Name”, or “First name” and “Last name”.';
 
 function splitRows(text: string, delimiter: string): Row[] {
-  return Papa.parse<string[]>(text, { delimiter, newline: '\n' })
-    .data.map((cells, index) => ({
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  // A stray quotation mark, as in a line that starts with a nickname, would join the lines after it.
+  const rawRows = errors.length > 0 ? text.split('\n').map((line) => line.split(delimiter)) : data;
+  return rawRows
+    .map((cells, index) => ({
       lineNumber: index + 1,
       cells: cells.map((cell) => cell.replace(/\s+/g, ' ').trim()),
     }))
-    .filter(({ cells }) => cells.some(Boolean) && !SUMMARY_ROW.test(cells.find(Boolean) ?? ''));
-}
-
-/** Returns a reader for the name columns if `cells` is a heading row. */
-function parseHeading(cells: string[]): NameReader | undefined {
-  const findColumn = (heading: RegExp) => cells.findIndex((cell) => heading.test(cell));
-  const splitColumns = [findColumn(FIRST_NAME_HEADING), findColumn(LAST_NAME_HEADING)];
-  const columns = splitColumns.includes(-1) ? [findColumn(FULL_NAME_HEADING)] : splitColumns;
-  if (columns.includes(-1)) return undefined;
-  return (rowCells) =>
-    columns
-      .map((column) => rowCells[column] ?? '')
-      .join(' ')
-      .trim();
+    .filter(({ cells }) => cells.some(Boolean) && !NON_DATA_ROW.test(cells.join(' ').trim()));
 }
 
 /** A comma also separates "Last, First", so it is the delimiter only when the text has other signs of a table. */
 function detectDelimiter(text: string): string {
-  const delimiter = ['\t', ';', '|'].find((candidate) => text.includes(candidate));
-  if (delimiter) return delimiter;
-  const rows = splitRows(text, ',');
-  const hasHeading = rows.some(({ cells }) => cells.length > 1 && parseHeading(cells));
-  const hasOtherColumns = rows.every(
-    ({ cells }) => cells.length > 1 && cells.some((cell) => cell && !isPlausibleName(cell)),
+  const delimiters = ['\t', ';', '|'].filter((delimiter) => text.includes(delimiter));
+  const headingDelimiter = [...delimiters, ','].find((delimiter) =>
+    splitRows(text, delimiter).some(({ cells }) => cells.length > 1 && parseHeading(cells)),
   );
-  // No line holds a tab here, so a tab leaves each line as one cell.
-  return hasHeading || hasOtherColumns ? ',' : '\t';
+  const delimiter = headingDelimiter ?? delimiters[0];
+  if (delimiter) return delimiter;
+  const hasOtherColumns = splitRows(text, ',').every(({ cells }) =>
+    cells.slice(1).some((cell) => cell && !isPlausibleName(cell)),
+  );
+  return hasOtherColumns ? ',' : NO_DELIMITER;
 }
 
-/** For a table without headings: the first column of full names, unless first and last names look split. */
-function inferNameColumn(rows: Row[]): NameReader | undefined {
-  if (rows.every(({ cells }) => cells.filter(Boolean).length === 1))
-    return (cells) => cells.find(Boolean) ?? '';
-  const isMostly = (column: number, predicate: (cell: string) => boolean) =>
-    rows.filter(({ cells }) => predicate(cells[column] ?? '')).length > rows.length / 2;
-  const column =
-    rows[0]?.cells.findIndex((_, index) =>
-      isMostly(index, (cell) => isPlausibleName(cell) && !GENDER_CELL.test(cell)),
-    ) ?? -1;
-  return isMostly(column, (cell) => /[ ,]/.test(cell)) ? (cells) => cells[column] ?? '' : undefined;
-}
-
-function readNames(rows: Row[], readName: NameReader): NameListResult {
+function readNames(nameCells: NameCell[], isTable: boolean): NameListResult {
+  const isLastFirst = isTable || nameCells.some(({ text }) => classifyComma(text) === 'lastFirst');
   const names: string[] = [];
-  for (const { lineNumber, cells } of rows) {
-    const cell = readName(cells).replace(LIST_MARKER, '');
+  for (const { lineNumber, text } of nameCells) {
+    const cell = text.replace(LIST_MARKER, '');
     if (cell === '') continue;
     if (cell.length > LIMITS.nameLength) {
       return {
@@ -82,6 +64,11 @@ function readNames(rows: Row[], readName: NameReader): NameListResult {
     const cellNames = isPlausibleName(cell) ? parseNameCell(cell) : null;
     if (!cellNames)
       return { error: `Line ${lineNumber}, “${cell}”, doesn’t look like one name. Fix or remove that line.` };
+    if (!isLastFirst && classifyComma(cell) === 'ambiguous') {
+      return {
+        error: `Line ${lineNumber}, “${cell}”, could be one name or two. Put each name on its own line or, if last names come first, add a first line that says “Name”.`,
+      };
+    }
     names.push(...cellNames);
   }
   return names.length > 0 ? { names } : { error: 'There are no names here. Put one name on each line.' };
@@ -96,7 +83,7 @@ export function parseNameList(input: string): NameListResult {
   }
   const text = input
     .normalize()
-    .replace(/\r\n?/g, '\n')
+    .replace(/\r\n?|[\v\u2028\u2029]/g, '\n')
     .replace(/[\u200b\ufeff]/g, '');
   const rows = splitRows(text, detectDelimiter(text));
 
@@ -112,6 +99,12 @@ export function parseNameList(input: string): NameListResult {
     };
   }
 
-  const readName = heading ? parseHeading(heading.cells) : inferNameColumn(dataRows);
-  return readName ? readNames(dataRows, readName) : { error: AMBIGUOUS_TABLE_MESSAGE };
+  const readName = heading
+    ? parseHeading(heading.cells)
+    : inferNameColumn(dataRows.map(({ cells }) => cells));
+  if (!readName) return { error: AMBIGUOUS_TABLE_MESSAGE };
+  return readNames(
+    dataRows.map(({ lineNumber, cells }) => ({ lineNumber, text: readName(cells) })),
+    heading !== undefined || dataRows.some(({ cells }) => cells.length > 1),
+  );
 }
