@@ -20,11 +20,18 @@ export interface HymnSearchResult {
   error?: string;
 }
 
+/** Titles use both "O" and "Oh", and readers outside the US type "Saviour". */
+function normalizeTitle(title: string): string {
+  return normalizeForSearch(title)
+    .replace(/\boh\b/g, 'o')
+    .replace(/saviour/g, 'savior');
+}
+
 const CATALOG_OPTIONS = HYMNS.map(({ number, title }) => ({
   hymnNumber: number,
   hymnTitle: title,
   isCustom: false,
-  searchText: normalizeForSearch(title),
+  searchText: normalizeTitle(title),
 }));
 
 const PREDICATE_BY_FILTER: Record<HymnFilter, (hymnNumber: number) => boolean> = {
@@ -34,10 +41,11 @@ const PREDICATE_BY_FILTER: Record<HymnFilter, (hymnNumber: number) => boolean> =
 };
 
 const SONGBOOK_QUERY = /^(?:c\.?s\.?|children['’]?s songbook),?\s*(?:#|p\.?)?\s*(\d+[a-z]?)\b(.*)$/i;
-const NUMBER_QUERY = /^(?:hymn\s*)?(?:#|no\.?)?\s*(-?\d[\w.]*)[\s,:;)–—-]*(.*)$/i;
+const NUMBER_QUERY = /^(?:hymn\s*)?(?:#|no\.?)?\s*(-?\d+(?:\.\d)?\w*)[\s.,:;)–—-]*(.*)$/i;
+const TITLE_THEN_NUMBER_QUERY = /^(\D+?)[\s,(#–—-]+(\d+)\)?$/;
 
 function searchByNumber(numberText: string, words: string): HymnSearchResult {
-  const hymnNumber = /^\d+\.?$/.test(numberText) ? parseInt(numberText, 10) : 0;
+  const hymnNumber = /^\d+$/.test(numberText) ? Number(numberText) : 0;
   if (hymnNumber < 1 || hymnNumber > LIMITS.hymnNumber) return { options: [], error: HYMN_NUMBER_MESSAGE };
 
   const exactMatches = CATALOG_OPTIONS.filter((option) => option.hymnNumber === hymnNumber);
@@ -45,9 +53,16 @@ function searchByNumber(numberText: string, words: string): HymnSearchResult {
     (option) => option.hymnNumber > hymnNumber && String(option.hymnNumber).startsWith(String(hymnNumber)),
   );
   // Other words than the catalog's title suggest another language's hymnbook.
-  const matchesCatalog = searchByText(exactMatches, words).length > 0;
+  const matchesCatalog = searchByText(exactMatches, normalizeTitle(words)).length > 0;
   const customOptions = matchesCatalog ? [] : [{ hymnNumber, hymnTitle: words || null, isCustom: true }];
   return { options: [...customOptions, ...exactMatches, ...(words ? [] : prefixMatches)] };
+}
+
+/** `text` may end in the hymn's number, as in "I Stand All Amazed (193)". */
+function searchByTitle(candidates: typeof CATALOG_OPTIONS, text: string): HymnOption[] {
+  const [, title = text, numberText] = TITLE_THEN_NUMBER_QUERY.exec(text) ?? [];
+  const matches = searchByText(candidates, normalizeTitle(title));
+  return numberText ? matches.filter(({ hymnNumber }) => hymnNumber === Number(numberText)) : matches;
 }
 
 /** With an empty `query`, `filter` limits the list. With words, it only puts its hymns first. */
@@ -75,6 +90,6 @@ export function searchHymns(query: string, filter: HymnFilter): HymnSearchResult
     ...CATALOG_OPTIONS.filter((option) => !matchesFilter(option)),
   ];
   return {
-    options: [...searchByText(candidates, text), { hymnNumber: null, hymnTitle: text, isCustom: true }],
+    options: [...searchByTitle(candidates, text), { hymnNumber: null, hymnTitle: text, isCustom: true }],
   };
 }

@@ -1,8 +1,22 @@
 import { formatTimeAgo, type UsageHistory, type UsageNote } from '../programs/usageHistory';
-import { countDaysBetween } from '../time/calendarDate';
+import { compareByDate, countDaysBetween } from '../time/calendarDate';
 import { formatDate } from '../time/dateLabels';
 
 const RECENT_DAY_COUNT = 8 * 7;
+
+/** Never sung first, then longest ago, then those planned ahead. Equal dates keep the order of `hymns`. */
+export function sortByLastUse<Entry extends { hymnNumber: number | null }>(
+  hymns: readonly Entry[],
+  { programs }: UsageHistory,
+): Entry[] {
+  const lastDateByNumber = new Map<number | null, string>(
+    programs.flatMap(({ hymnNumbers, date }) => hymnNumbers.map((hymnNumber) => [hymnNumber, date] as const)),
+  );
+  return hymns
+    .map((hymn) => ({ hymn, date: lastDateByNumber.get(hymn.hymnNumber) ?? '' }))
+    .sort(compareByDate)
+    .map(({ hymn }) => hymn);
+}
 
 /** Flags a hymn that is on this program, planned for another, or sung in the eight weeks before this one. */
 export function describeHymnUsage(

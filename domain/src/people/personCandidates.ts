@@ -3,7 +3,7 @@ import { isPrayerType } from '../programs/itemTypes';
 import type { UsageHistory } from '../programs/usageHistory';
 import { normalizeForSearch } from '../text/search';
 import { compareByDate } from '../time/calendarDate';
-import { findLastDate, indexParticipations, type Part, type Participation } from './personHistory';
+import { indexParticipations, listPartDates, type Part, type Participation } from './personHistory';
 import type { Person } from './personSchemas';
 
 const RECENT_NAME_COUNT = 6;
@@ -19,13 +19,10 @@ export interface PersonCandidate extends PersonChoice {
   participations: Participation[];
 }
 
-/** Longest ago first. Someone who is already on a coming program sorts by that date, and so comes last. */
-function sortByLongestAgo(candidates: PersonCandidate[], part: Part, today: string): PersonCandidate[] {
+/** Longest ago first. Someone who already has `part` on a coming program sorts by that date, and so comes last. */
+function sortByLongestAgo(candidates: PersonCandidate[], part: Part): PersonCandidate[] {
   return candidates
-    .map((candidate) => {
-      const upcomingDate = candidate.participations.find(({ date }) => date >= today)?.date;
-      return { candidate, date: upcomingDate ?? findLastDate(candidate.participations, part, today) ?? '' };
-    })
+    .map((candidate) => ({ candidate, date: listPartDates(candidate.participations, part).at(-1) ?? '' }))
     .sort(compareByDate)
     .map(({ candidate }) => candidate);
 }
@@ -51,7 +48,7 @@ export function listPersonCandidates(
   }
 
   const candidates = people.map(({ id, name, groups }) => createCandidate(id, name, groups));
-  if (part === 'speaker' || isPrayerType(part)) return sortByLongestAgo(candidates, part, history.today);
+  if (part === 'speaker' || isPrayerType(part)) return sortByLongestAgo(candidates, part);
   if (part === 'note') return candidates;
 
   const recentCandidates = listRecentNames(history, part).map(

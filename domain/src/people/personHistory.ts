@@ -53,15 +53,9 @@ export function indexParticipations(programs: readonly ProgramUsage[]) {
   };
 }
 
-/** The date on which the person last did `part` before `today`. Invocation and benediction count as one part. */
-export function findLastDate(
-  participations: readonly Participation[],
-  part: Part,
-  today: string,
-): string | undefined {
-  return participations
-    .filter((entry) => entry.date < today && getVerbs(entry.part) === getVerbs(part))
-    .at(-1)?.date;
+/** The dates, past and coming, on which the person has `part`. Invocation and benediction count as one part. */
+export function listPartDates(participations: readonly Participation[], part: Part): string[] {
+  return participations.filter((entry) => getVerbs(entry.part) === getVerbs(part)).map(({ date }) => date);
 }
 
 /** "Spoke 9 months ago" or "Has not spoken yet". */
@@ -70,7 +64,9 @@ export function describeLastParticipation(
   part: Part,
   today: string,
 ): string {
-  const lastDate = findLastDate(participations, part, today);
+  const lastDate = listPartDates(participations, part)
+    .filter((date) => date < today)
+    .at(-1);
   return lastDate ? `${getVerbs(part).past} ${formatTimeAgo(lastDate, today)}` : getVerbs(part).never;
 }
 

@@ -64,7 +64,7 @@ export function changeItemType(item: WorkingItem, type: ItemType): WorkingItem {
   return createItem(id, type, {
     text,
     privateNote,
-    carriedOver,
+    carriedOver: carriedOver && (text !== '' || slotKind === 'hymn'),
     ...(slotKind === 'hymn' && { hymnNumber, hymnTitle }),
     ...((slotKind === 'person' || type === 'note') && { personId, personName }),
   });

@@ -1,6 +1,7 @@
 import { isHymnType, ITEM_TYPE_LABELS, type ItemType } from './itemTypes';
 import { OFFICER_FIELDS, OFFICER_LABELS } from './officers';
 import type { ProgramDetails, ProgramItem } from './programSchemas';
+import { isOpenItem } from './slots';
 
 /** The wording of one item, shared by the screen, the printed page and the plain-text export. */
 export interface ProgramRow {
@@ -33,7 +34,10 @@ function getRowText(item: ProgramItem): { label: string; lines: (string | null)[
 export function toProgramRow(item: ProgramItem): ProgramRow {
   const { label, lines } = getRowText(item);
   const accompaniment = item.accompanist && `Accompanied by ${item.accompanist}`;
-  const [heading = '', ...details] = new Set([...lines, accompaniment].flatMap((line) => line || []));
+  const filledLines = new Set([...lines, accompaniment].flatMap((line) => line || []));
+  // A topic must not stand in for a missing speaker. A musical number's title does make sense alone.
+  const lacksHeading = isOpenItem(item) && item.type !== 'musicalNumber';
+  const [heading = '', ...details] = lacksHeading ? ['', ...filledLines] : filledLines;
   return { id: item.id, type: item.type, label, heading, details, hymnNumber: item.hymnNumber };
 }
 

@@ -1,7 +1,7 @@
-import { formatCount, joinWithAnd } from '../text/wording';
+import { formatCount, joinDetails, joinWithAnd } from '../text/wording';
 import { isHymnType, isPrayerType, ITEM_TYPE_LABELS, type ItemType } from './itemTypes';
 import { OFFICER_LABELS, type OfficerField } from './officers';
-import type { ProgramContent, WorkingItem } from './programSchemas';
+import type { ProgramContent, ProgramItem, WorkingItem } from './programSchemas';
 
 /** A position in a program that holds one hymn or one person. */
 export type Slot = { part: OfficerField; itemId?: undefined } | { part: ItemType; itemId: string };
@@ -15,10 +15,18 @@ export function getSlotKind(type: ItemType): 'hymn' | 'person' | null {
   return isPrayerType(type) || type === 'speaker' || type === 'musicalNumber' ? 'person' : null;
 }
 
-export function isOpenItem(item: WorkingItem): boolean {
+export function isOpenItem(item: ProgramItem): boolean {
   const slotKind = getSlotKind(item.type);
   if (slotKind === 'hymn') return item.hymnNumber === null && !item.hymnTitle;
   return slotKind === 'person' && !item.personName;
+}
+
+export function isCarriedHymn(item: WorkingItem): boolean {
+  return item.carriedOver && isHymnType(item.type) && !isOpenItem(item);
+}
+
+export function toSlot({ type, id }: WorkingItem): Slot {
+  return { part: type, itemId: id };
 }
 
 /** In program order. The organist and music leader are optional, so they are never open. */
@@ -26,8 +34,22 @@ export function listOpenSlots(content: ProgramContent): Slot[] {
   if (content.noMeeting) return [];
   return [
     ...REQUIRED_OFFICERS.filter((field) => content[field] === '').map((field) => ({ part: field })),
-    ...content.items.filter(isOpenItem).map((item) => ({ part: item.type, itemId: item.id })),
+    ...content.items.filter(isOpenItem).map(toSlot),
   ];
+}
+
+/** The hymns that are still marked "From last time", in program order. */
+export function listCarriedHymnSlots({ items }: ProgramContent): Slot[] {
+  return items.filter(isCarriedHymn).map(toSlot);
+}
+
+/** The name or hymn that `slot` holds; empty if it holds none. */
+export function describeSlotValue(content: ProgramContent, slot: Slot): string {
+  if (slot.itemId === undefined) return content[slot.part];
+  const item = content.items.find(({ id }) => id === slot.itemId);
+  return joinDetails(
+    isHymnType(slot.part) ? [item?.hymnNumber?.toString(), item?.hymnTitle] : [item?.personName],
+  );
 }
 
 /** The share of slots that are filled, from 0 to 1. */
