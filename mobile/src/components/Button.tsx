@@ -70,13 +70,13 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   button: {
+    minWidth: sizes.control + spacing.lg,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    padding: spacing.sm,
     borderRadius: radius.control,
     overflow: 'hidden',
   },

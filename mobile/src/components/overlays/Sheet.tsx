@@ -3,6 +3,7 @@ import { useId, useLayoutEffect, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles } from '../../theme/createStyles';
+import { useTheme } from '../../theme/ThemeProvider';
 import { radius, sizes, spacing } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
@@ -24,6 +25,7 @@ interface SheetProps {
 
 function SheetPanel({ title, subtitle, onClose, action, footer, hasList = false, children }: SheetProps) {
   const styles = useStyles();
+  const { isCompact } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <SlideIn
@@ -35,7 +37,7 @@ function SheetPanel({ title, subtitle, onClose, action, footer, hasList = false,
     >
       <Row gap="sm" style={styles.section}>
         <Column gap="none" fills>
-          <AppText variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          <AppText variant={isCompact ? 'label' : 'title'} role="heading" maxFontSizeMultiplier={1.3}>
             {title}
           </AppText>
           {subtitle !== undefined && (
