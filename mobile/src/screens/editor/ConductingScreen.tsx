@@ -59,7 +59,7 @@ function renderItem(item: WorkingItem) {
     <ConductingRow
       key={item.id}
       label={label}
-      heading={joinDetails([hymnNumber?.toString(), heading])}
+      heading={joinDetails([item.hymnTitle && hymnNumber?.toString(), heading])}
       details={details}
       privateLines={privateLines}
     />

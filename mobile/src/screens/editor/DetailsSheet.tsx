@@ -1,27 +1,22 @@
 import { programDetailsSchema, type ProgramDetails } from '@prelude/domain/programs/programSchemas';
-import { findProgramOnDate } from '@prelude/domain/programs/scheduling';
 import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { URL_INPUT_PROPS } from '../../components/fields/inputPresets';
 import { SwitchRow } from '../../components/fields/SwitchRow';
 import { TextField } from '../../components/fields/TextField';
 import { Sheet } from '../../components/overlays/Sheet';
-import { useWorkingPrograms } from '../../hooks/records/usePrograms';
 import { getFieldErrors } from './validationMessages';
 
 interface DetailsSheetProps {
-  programId: string;
   details: ProgramDetails;
+  isDateTaken: boolean;
   onChange: (changes: Partial<ProgramDetails>) => void;
   onClose: () => void;
 }
 
-export function DetailsSheet({ programId, details, onChange, onClose }: DetailsSheetProps) {
-  const otherPrograms = useWorkingPrograms().programs.filter(({ id }) => id !== programId);
+export function DetailsSheet({ details, isDateTaken, onChange, onClose }: DetailsSheetProps) {
   const errors = getFieldErrors(programDetailsSchema, details);
-  const dateError = findProgramOnDate(otherPrograms, details.date)
-    ? 'Another program already has this date.'
-    : errors.date;
+  const dateError = isDateTaken ? 'Another program already has this date.' : errors.date;
 
   return (
     <Sheet

@@ -1,14 +1,16 @@
 import { ITEM_TYPE_LABELS } from '@prelude/domain/programs/itemTypes';
-import type { ProgramContent } from '@prelude/domain/programs/programSchemas';
+import type { ProgramContent, WorkingItem } from '@prelude/domain/programs/programSchemas';
 import { describeSlots, listOpenSlots } from '@prelude/domain/programs/slots';
 import type { Confirmation } from '../../components/overlays/confirmAction';
+
+function describeCarriedItem({ type, hymnTitle, hymnNumber, text }: WorkingItem): string {
+  return `• ${type === 'speaker' ? 'Topic' : ITEM_TYPE_LABELS[type]}: ${hymnTitle ?? hymnNumber ?? text}`;
+}
 
 /** Undefined when there is nothing to mention, so that a finished program publishes with one tap. */
 export function buildPublishConfirmation(content: ProgramContent): Confirmation | undefined {
   const openSlots = listOpenSlots(content);
-  const carriedLines = content.items
-    .filter((item) => item.carriedOver)
-    .map((item) => `• ${ITEM_TYPE_LABELS[item.type]}: ${item.hymnTitle ?? item.hymnNumber ?? item.text}`);
+  const carriedLines = content.items.filter((item) => item.carriedOver).map(describeCarriedItem);
   const paragraphs = [
     openSlots.length > 0 && `It still needs ${describeSlots(openSlots)}. Members won’t see the open slots.`,
     carriedLines.length > 0 && ['From last time:', ...carriedLines].join('\n'),

@@ -11,12 +11,11 @@ import {
 import { joinDetails } from '@prelude/domain/text/wording';
 import { formatDate, formatTime } from '@prelude/domain/time/dateLabels';
 import { useState } from 'react';
-import { Button } from '../../components/Button';
 import { DividedList } from '../../components/Card';
 import { DateTimeField } from '../../components/fields/DateTimeField';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/overlays/Sheet';
-import { Banner, ErrorBanner } from '../../components/states/Banner';
+import { ErrorBanner } from '../../components/states/Banner';
 import { useTemplates } from '../../hooks/records/useLists';
 import { useWorkingPrograms } from '../../hooks/records/usePrograms';
 import { useRecordWriter } from '../../hooks/records/useRecordWriter';
@@ -24,6 +23,7 @@ import { useAdapters } from '../../hooks/useServices';
 import { useWard } from '../../hooks/useWard';
 import { useRootNavigation } from '../../navigation/routes';
 import { getProgramLabel } from '../editor/programLabels';
+import { TakenDateBanner } from '../editor/TakenDateBanner';
 import { CopySourceSheet } from './CopySourceSheet';
 
 export function NewProgramSheet({ onClose }: { onClose: () => void }) {
@@ -78,17 +78,7 @@ export function NewProgramSheet({ onClose }: { onClose: () => void }) {
       />
       <ErrorBanner message={writer.error} />
       {existingProgram && !writer.isBusy && (
-        <Banner
-          tone="warning"
-          icon="calendar-outline"
-          title={`${formatDate(date, 'monthDay')} already has a program`}
-        >
-          <Button
-            label="Open that program"
-            variant="primary"
-            onPress={() => openProgram(existingProgram.id, false)}
-          />
-        </Banner>
+        <TakenDateBanner date={date} onOpenProgram={() => openProgram(existingProgram.id, false)} />
       )}
       {!existingProgram && !dateError && (
         <DividedList>

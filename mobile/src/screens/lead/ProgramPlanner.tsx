@@ -30,14 +30,15 @@ function ProgramListRow({ program }: { program: Local<WorkingProgram> }) {
   const { today } = useWard();
   const { values: content, isUnsaved } = useProgramDraft(program);
   const status = getProgramStatus(program, isUnsaved);
+  const summary = summarizeProgram(content, today);
   return (
     <ListRow
       leading={<DateTile date={content.date} />}
       title={getProgramTitle(content)}
-      details={[summarizeProgram(content, today)]}
+      details={[summary]}
       badge={status}
       trailingIcon={null}
-      accessibleName={`${formatDate(content.date, 'monthDay')}, ${getProgramTitle(content)}, ${status.label}`}
+      accessibleName={`${formatDate(content.date, 'monthDay')}, ${getProgramTitle(content)}, ${summary}, ${status.label}`}
       onPress={() => navigation.navigate('ProgramEditor', { programId: program.id })}
     />
   );

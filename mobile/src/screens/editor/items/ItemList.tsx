@@ -1,5 +1,5 @@
 import type { WorkingItem } from '@prelude/domain/programs/programSchemas';
-import { isOpenItem } from '@prelude/domain/programs/slots';
+import { isCarriedHymn, isOpenItem, toSlot } from '@prelude/domain/programs/slots';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../../components/Card';
@@ -27,12 +27,8 @@ export function ItemList({
   if (!module) return <Column fills />;
 
   function openItem(item: WorkingItem): void {
-    const needsValue = isOpenItem(item) && !isTemplate;
-    onOpenSheet(
-      needsValue
-        ? createSlotSheet(content, { part: item.type, itemId: item.id })
-        : { type: 'item', itemId: item.id },
-    );
+    const needsValue = (isOpenItem(item) || isCarriedHymn(item)) && !isTemplate;
+    onOpenSheet(needsValue ? createSlotSheet(content, toSlot(item)) : { type: 'item', itemId: item.id });
   }
 
   return (

@@ -9,6 +9,7 @@ import {
 } from '@prelude/domain/programs/itemEditing';
 import { ITEM_TYPE_LABELS } from '@prelude/domain/programs/itemTypes';
 import type { WorkingItem } from '@prelude/domain/programs/programSchemas';
+import { toSlot } from '@prelude/domain/programs/slots';
 import { Button, ButtonRow } from '../../../components/Button';
 import { toOptions } from '../../../components/choice';
 import { SelectField } from '../../../components/fields/SelectField';
@@ -39,8 +40,7 @@ export function ItemSheet({
   const changeItem = (changes: Partial<WorkingItem>) =>
     changeItems((items) => updateItem(items, item.id, changes));
   const moveToIndex = (toIndex: number) => changeItems((items) => moveItem(items, item, toIndex));
-  const openPicker = () =>
-    onOpenSheet(createFillPass([{ part: item.type, itemId: item.id }], { type: 'item', itemId: item.id }));
+  const openPicker = () => onOpenSheet(createFillPass([toSlot(item)], { type: 'item', itemId: item.id }));
 
   /** Undo puts this render's `item` back at its index. */
   function offerUndo(title: string): void {
@@ -68,7 +68,12 @@ export function ItemSheet({
       title={typeLabel}
       subtitle={`Item ${index + 1} of ${itemCount}`}
       onClose={closeSheet}
-      footer={<Button label="Done" variant="primary" onPress={closeSheet} />}
+      footer={
+        <ButtonRow>
+          <Button label="Remove" icon="trash-outline" variant="danger" onPress={deleteItem} />
+          <Button label="Done" variant="primary" onPress={closeSheet} />
+        </ButtonRow>
+      }
     >
       {item.carriedOver && (
         <Banner
@@ -77,7 +82,13 @@ export function ItemSheet({
           title="From last time"
           message="Change it, or confirm that it’s right for this week too."
         >
-          <Button label="Keep it" onPress={() => changeItem({ carriedOver: false })} />
+          <ButtonRow>
+            <Button
+              label="Clear it"
+              onPress={() => changeItem({ text: '', hymnNumber: null, hymnTitle: null })}
+            />
+            <Button label="Keep it" onPress={() => changeItem({ carriedOver: false })} />
+          </ButtonRow>
         </Banner>
       )}
       <ItemFields item={item} isTemplate={isTemplate} onChange={changeItem} onOpenPicker={openPicker} />
@@ -112,7 +123,6 @@ export function ItemSheet({
           isDisabled={itemCount >= LIMITS.itemsPerProgram}
           onPress={duplicateItem}
         />
-        <Button label="Remove" icon="trash-outline" variant="danger" onPress={deleteItem} />
       </ButtonRow>
     </Sheet>
   );

@@ -1,5 +1,5 @@
 import type { ProgramContent } from '@prelude/domain/programs/programSchemas';
-import { listOpenSlots, type Slot } from '@prelude/domain/programs/slots';
+import { listCarriedHymnSlots, listOpenSlots, type Slot } from '@prelude/domain/programs/slots';
 
 /** The sheet that is open over the item list, if any. */
 export type ItemSheetState =
@@ -21,9 +21,11 @@ export function createFillPass(slots: Slot[], nextSheet: ItemSheetState = null):
   return slots.length > 0 ? { type: 'picker', slots, index: 0, nextSheet } : nextSheet;
 }
 
-/** An open `slot` starts a pass through it and the open slots after it. A filled one is changed alone. */
+/** An open `slot` starts a pass through the open slots, and a copied hymn through the copied hymns. Any other is changed alone. */
 export function createSlotSheet(content: ProgramContent, slot: Slot): ItemSheetState {
-  const openSlots = listOpenSlots(content);
-  const index = openSlots.findIndex(({ part, itemId }) => part === slot.part && itemId === slot.itemId);
-  return index === -1 ? createFillPass([slot]) : { type: 'picker', slots: openSlots, index, nextSheet: null };
+  for (const slots of [listOpenSlots(content), listCarriedHymnSlots(content)]) {
+    const index = slots.findIndex(({ part, itemId }) => part === slot.part && itemId === slot.itemId);
+    if (index !== -1) return { type: 'picker', slots, index, nextSheet: null };
+  }
+  return createFillPass([slot]);
 }

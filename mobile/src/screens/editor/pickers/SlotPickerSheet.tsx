@@ -1,4 +1,6 @@
-import { PART_LABELS, type Slot } from '@prelude/domain/programs/slots';
+import { QUICK_NOTES } from '@prelude/domain/programs/builtInTemplates';
+import type { ProgramContent } from '@prelude/domain/programs/programSchemas';
+import { describeSlotValue, PART_LABELS, type Slot } from '@prelude/domain/programs/slots';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -33,6 +35,12 @@ function renderOption({ title, hymnNumber, icon, getNote, choose }: PickerOption
   );
 }
 
+/** A quick note goes by its text, such as "Baby blessing". */
+function getSlotTitle({ items }: ProgramContent, { part, itemId }: Slot): string {
+  const noteText = items.find(({ id, type }) => id === itemId && type === 'note')?.text;
+  return Object.values(QUICK_NOTES).find((text) => text === noteText) ?? PART_LABELS[part];
+}
+
 interface SlotPickerSheetProps extends ContentEditorProps {
   programId: string;
   pass: Extract<ItemSheetState, { type: 'picker' }>;
@@ -49,7 +57,9 @@ export function SlotPickerSheet({
   onOpenSheet,
 }: SlotPickerSheetProps) {
   const searchField = useRef<TextInput>(null);
-  const [input, setInput] = useState(EMPTY_INPUT);
+  // Performers are often several names, so they open as text that can be extended.
+  const initialQuery = slot.part === 'musicalNumber' ? describeSlotValue(content, slot) : '';
+  const [input, setInput] = useState({ ...EMPTY_INPUT, query: initialQuery });
   const { slots, index, nextSheet } = pass;
   const { itemId } = slot;
 
@@ -69,7 +79,7 @@ export function SlotPickerSheet({
   return (
     <Sheet
       hasList
-      title={PART_LABELS[slot.part]}
+      title={getSlotTitle(content, slot)}
       subtitle={slots.length > 1 ? `${index + 1} of ${slots.length} to fill` : undefined}
       action={slots.length > 1 && <Button label="Skip" onPress={advancePass} />}
       onClose={() => onOpenSheet(nextSheet)}

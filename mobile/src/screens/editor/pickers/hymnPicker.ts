@@ -1,5 +1,5 @@
 import { searchHymns, type HymnChoice, type HymnFilter } from '@prelude/domain/hymns/hymnSearch';
-import { describeHymnUsage } from '@prelude/domain/hymns/hymnUsage';
+import { describeHymnUsage, sortByLastUse } from '@prelude/domain/hymns/hymnUsage';
 import type { UsageHistory } from '@prelude/domain/programs/usageHistory';
 import type { ChoiceOption } from '../../../components/choice';
 import type { PickerInput, PickerModel } from './pickerModel';
@@ -24,13 +24,16 @@ export function buildHymnPicker({
   const filters = isSacramentSlot ? ([SACRAMENT, ALL, NEW] as const) : ([ALL, NEW, SACRAMENT] as const);
   const filter = (filters.find(({ value }) => value === input.filter) ?? filters[0]).value;
   const { options, error } = searchHymns(input.query, filter);
+  // A ward rotates through the few sacrament hymns. The longer lists are browsed by number.
+  const isRotation = filter === 'sacrament' && input.query.trim() === '';
+  const hymns = isRotation ? sortByLastUse(options, history) : options;
 
   return {
     placeholder: 'Number or title',
     filters,
     filter,
     error,
-    options: options.map(({ hymnNumber, hymnTitle, isCustom }) => ({
+    options: hymns.map(({ hymnNumber, hymnTitle, isCustom }) => ({
       title: isCustom ? `Use “${hymnTitle ?? `Hymn ${hymnNumber}`}”` : (hymnTitle ?? ''),
       hymnNumber,
       icon: 'create-outline',

@@ -53,11 +53,13 @@ export function buildPersonPicker(pickerOptions: PersonPickerOptions): PickerMod
     choose: () => onChoose({ personId, name }),
   }));
 
+  const offersTypedName = typedName.data && !matches.some(({ title }) => title === typedName.data);
+
   return {
     placeholder: part === 'musicalNumber' ? 'Search, or type performers' : 'Search, or type any name',
     filters: FILTERS,
     filter: group ?? 'all',
-    options: typedName.data ? [...matches, ...buildTypedOptions(typedName.data, pickerOptions)] : matches,
+    options: offersTypedName ? [...matches, ...buildTypedOptions(typedName.data, pickerOptions)] : matches,
     error: typedName.error?.issues[0]?.message,
     emptyMessage: group
       ? `No one on the ward list is in ${GROUP_LABELS[group]} yet.`

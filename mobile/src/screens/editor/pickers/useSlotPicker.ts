@@ -12,6 +12,7 @@ import { useRecordWriter } from '../../../hooks/records/useRecordWriter';
 import { useAdapters } from '../../../hooks/useServices';
 import { useWard } from '../../../hooks/useWard';
 import type { ContentEditorProps } from '../items/itemSheetState';
+import { buildFilledSlotOptions } from './filledSlotOptions';
 import { buildHymnPicker } from './hymnPicker';
 import { buildPersonPicker } from './personPicker';
 import type { PickerInput, PickerModel } from './pickerModel';
@@ -51,7 +52,7 @@ export function useSlotPicker({
   function fillSlot(changes: Partial<WorkingItem>): void {
     onChange((current) =>
       slot.itemId === undefined
-        ? { ...current, [slot.part]: changes.personName }
+        ? { ...current, [slot.part]: changes.personName ?? '' }
         : { ...current, items: updateItem(current.items, slot.itemId, changes) },
     );
     onChosen();
@@ -69,15 +70,16 @@ export function useSlotPicker({
     });
   }
 
-  if (isHymnType(part))
-    return buildHymnPicker({ input, history, isSacramentSlot: part === 'sacramentHymn', onChoose: fillSlot });
-  const model = buildPersonPicker({
-    input,
-    part,
-    candidates,
-    history,
-    onChoose: choosePerson,
-    onAddToWardList: addToWardList,
-  });
-  return { ...model, error: writer.error ?? model.error };
+  const model = isHymnType(part)
+    ? buildHymnPicker({ input, history, isSacramentSlot: part === 'sacramentHymn', onChoose: fillSlot })
+    : buildPersonPicker({
+        input,
+        part,
+        candidates,
+        history,
+        onChoose: choosePerson,
+        onAddToWardList: addToWardList,
+      });
+  const filledSlotOptions = input.query.trim() === '' ? buildFilledSlotOptions(content, slot, fillSlot) : [];
+  return { ...model, options: [...filledSlotOptions, ...model.options], error: writer.error ?? model.error };
 }
