@@ -1,10 +1,16 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import type { FastifyInstance } from 'fastify';
 import { migrateDatabase } from './adapters/postgres/migrateDatabase';
 import { buildPostgresServer } from './adapters/postgresServer';
 import { createPushRelay } from './adapters/pushRelay';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { parseSettings } from './src/settings';
+
+async function stopServer(app: FastifyInstance): Promise<void> {
+  app.log.info('shutting down');
+  await app.close();
+}
 
 async function startServer(): Promise<void> {
   if (existsSync('.env')) process.loadEnvFile();
@@ -31,7 +37,7 @@ async function startServer(): Promise<void> {
   if (!settings.PUSH_RELAY_URL)
     app.log.warn('PUSH_RELAY_URL is not set: announcements publish without notifications');
 
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void app.close());
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void stopServer(app));
   await app.listen({ port: settings.PORT, host: settings.HOST });
 }
 

@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { buildApp, type AppOptions } from '../src/app';
 import type { ServiceContext } from '../src/services/context';
-import { JOB_CONCURRENCY, startJobWorker } from './jobWorker';
+import { startJobWorker } from './jobWorker';
 import { createPool, createPostgresDatabase } from './postgres/postgresDatabase';
 
 /** Builds the app and starts its job worker on a migrated database. `app.close()` stops both. */
@@ -10,15 +10,13 @@ export async function buildPostgresServer(
   dependencies: Omit<ServiceContext, 'database'>,
   options: AppOptions,
 ): Promise<FastifyInstance> {
-  const requestPool = createPool(databaseUrl);
-  // The extra connection holds graphile-worker's LISTEN.
-  const jobPool = createPool(databaseUrl, JOB_CONCURRENCY + 1);
-  const app = await buildApp({ ...dependencies, database: createPostgresDatabase(requestPool) }, options);
-  const jobWorker = await startJobWorker(jobPool, app.context, app.log);
+  const pool = createPool(databaseUrl);
+  const app = await buildApp({ ...dependencies, database: createPostgresDatabase(pool) }, options);
+  const jobWorker = startJobWorker(databaseUrl, app.context, app.log);
 
   app.addHook('onClose', async () => {
     await jobWorker.stop();
-    await Promise.all([requestPool.end(), jobPool.end()]);
+    await pool.end();
   });
   return app;
 }

@@ -14,7 +14,12 @@ const UNSENT_TOKEN_ERROR =
 // These fail before any byte of the request is written.
 const CONNECT_ERROR_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_CONNECT_TIMEOUT'];
 
-const connectErrorSchema = z.object({ cause: z.object({ code: z.enum(CONNECT_ERROR_CODES) }) });
+const connectErrorSchema = z.object({
+  cause: z.union([
+    z.object({ code: z.enum(CONNECT_ERROR_CODES) }),
+    z.object({ syscall: z.literal('connect') }),
+  ]),
+});
 const relayReplySchema = z.object({
   logs: z.array(z.object({ token: z.string(), error: z.string() })).nullish(),
 });

@@ -3,6 +3,7 @@ import { API_MARKER_HEADER } from '@prelude/domain/apiMarker';
 import { LIMITS } from '@prelude/domain/limits';
 import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import { drainConnectionsOnClose } from './plugins/connectionDraining';
 import { handleError } from './plugins/errorHandler';
 import { logResponse, summarizeFailure } from './plugins/logging';
 import { registerOpenApi } from './plugins/openApi';
@@ -35,7 +36,10 @@ export async function buildApp(context: ServiceContext, options: AppOptions = {}
     requestTimeout: 30_000,
     trustProxy: options.trustProxy ?? false,
     logController: new LogController({ disableRequestLogging: true }),
-    frameworkErrors: handleError,
+    // Requests that arrive on an open connection during shutdown are still served.
+    return503OnClosing: false,
+    // These errors come from the router, before any hook has run.
+    frameworkErrors: (error, request, reply) => handleError(error, request, reply.headers(DEFAULT_HEADERS)),
     logger: { level: options.logLevel ?? 'info', serializers: { failure: summarizeFailure } },
   });
 
@@ -51,6 +55,7 @@ export async function buildApp(context: ServiceContext, options: AppOptions = {}
     done();
   });
   app.addHook('onResponse', logResponse);
+  drainConnectionsOnClose(app);
 
   // Any origin is safe: sessions are bearer tokens, never cookies.
   await app.register(cors, {

@@ -4,13 +4,16 @@ import type { ServiceContext } from '../context';
 
 type Recipient = PushTarget & { deviceId: string };
 
-/** Claims are committed before the send: a crash in between loses a notification instead of repeating one. */
+/**
+ * Returns the number of recipients to retry.
+ * Claims are committed before the send: a crash in between loses a notification instead of repeating one.
+ */
 async function sendBatch(
   context: ServiceContext,
   pushSender: PushSender,
   message: PushMessage,
   batch: Recipient[],
-) {
+): Promise<number> {
   const { database } = context;
   const { announcementId } = message.data;
   const toDeviceIds = (recipients: Recipient[]) => recipients.map(({ deviceId }) => deviceId);
@@ -21,7 +24,7 @@ async function sendBatch(
     ),
   );
   const recipients = batch.filter(({ deviceId }) => claimedIds.has(deviceId));
-  if (recipients.length === 0) return;
+  if (recipients.length === 0) return 0;
 
   const { invalidTokens, unsentTokens } = await pushSender.send(message, recipients);
   const unsentRecipients = recipients.filter(({ pushToken }) => unsentTokens.includes(pushToken));
@@ -29,8 +32,7 @@ async function sendBatch(
     await devices.deleteByPushTokens(invalidTokens);
     await deliveries.release(announcementId, toDeviceIds(unsentRecipients));
   });
-  if (unsentRecipients.length > 0)
-    throw new Error(`The push relay did not accept ${unsentRecipients.length} tokens`);
+  return unsentRecipients.length;
 }
 
 /** Notifies each targeted device at most once, however often it runs. Rejects so that the job queue retries it. */
@@ -50,7 +52,10 @@ export async function deliverAnnouncement(context: ServiceContext, announcementI
 
   const recipients = [...recipientById.values()];
   const message = { title: ward.name, body: announcement.title, data: { wardId: ward.id, announcementId } };
+  let unsentCount = 0;
   for (let start = 0; start < recipients.length; start += PUSH_BATCH_SIZE) {
-    await sendBatch(context, pushSender, message, recipients.slice(start, start + PUSH_BATCH_SIZE));
+    const batch = recipients.slice(start, start + PUSH_BATCH_SIZE);
+    unsentCount += await sendBatch(context, pushSender, message, batch);
   }
+  if (unsentCount > 0) throw new Error(`The push relay did not accept ${unsentCount} tokens`);
 }
