@@ -14,6 +14,8 @@ function toRefusal(error: FastifyError, database: Database): RefusalError {
   const { statusCode = 500 } = error;
   if (statusCode === 413)
     return new RefusalError(413, 'too_large', 'This is too long to send. The limit is 256 kB.');
+  if (statusCode === 414)
+    return new RefusalError(400, 'invalid_input', 'A code or id in this address is too long.');
   if (statusCode === 429)
     return new RefusalError(429, 'rate_limited', 'Too many requests. Try again in a minute.');
   if (statusCode < 500) return new RefusalError(statusCode, 'invalid_request', error.message);

@@ -61,6 +61,8 @@ export interface ProgramRepository extends RecordRepository<StoredProgram> {
   listByDate(wardId: string, range: DateRange): Promise<StoredProgram[]>;
   /** Never-published programs whose revisions were all saved by `userId`. */
   listSoleAuthorDrafts(userId: string): Promise<StoredProgram[]>;
+  /** The wards with a working copy that `userId` saved last. */
+  listWardsSavedBy(userId: string): Promise<{ wardId: string }[]>;
 }
 
 export interface PublicationRepository {
@@ -139,5 +141,6 @@ export interface ReceiptRepository {
   insert(receipt: WriteReceipt): Promise<void>;
   /** Merges `patch` into each stored reply whose `field` equals `userId`. */
   patchReplies(field: 'authorId' | 'updatedBy', userId: string, patch: object): Promise<void>;
+  deleteByRecord(record: Pick<StoredRecord, 'id' | 'wardId'>): Promise<void>;
   deleteBefore(cutoff: Date): Promise<void>;
 }

@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import type { FastifyPluginAsync } from 'fastify';
+import { ignoreEmptyBody } from '../middlewares/ignoreEmptyBody';
 import { requireSession } from '../middlewares/requireSession';
 import { accountRoutes } from './accountRoutes';
 import { announcementRoutes } from './announcementRoutes';
@@ -16,6 +17,7 @@ import { wardRoutes } from './wardRoutes';
 
 const sessionRoutes: FastifyPluginAsync = async (app) => {
   app.addHook('onRequest', requireSession);
+  app.addHook('onRequest', ignoreEmptyBody);
   await app.register(accountRoutes);
   await app.register(wardRoutes);
   await app.register(followRoutes);

@@ -1,5 +1,5 @@
 import { idSchema } from '@prelude/domain/fields/fieldSchemas';
-import { deviceRegistrationSchema } from '@prelude/domain/notifications/deviceSchemas';
+import { deviceRegistrationSchema, deviceSettingSchema } from '@prelude/domain/notifications/deviceSchemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 import { registerDevice, unregisterDevice } from '../services/push/devices';
@@ -14,13 +14,10 @@ export const deviceRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         params: deviceParams.extend({ wardId: idSchema }),
         body: deviceRegistrationSchema,
-        response: noContent,
+        response: { 200: deviceSettingSchema },
       },
     },
-    async ({ caller, params, body }, reply) => {
-      await registerDevice(caller, params, body);
-      return reply.status(204).send();
-    },
+    ({ caller, params, body }) => registerDevice(caller, params, body),
   );
 
   app.delete(

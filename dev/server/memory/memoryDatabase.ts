@@ -16,12 +16,20 @@ function createRepositories(tables: Tables): Repositories {
   };
 }
 
+export interface MemoryDatabase extends Database {
+  /** The committed rows, for tests that inspect the store. */
+  readonly tables: Tables;
+}
+
 /** Transactions run one at a time on a copy of the tables, so the repositories need no locks. */
-export function createMemoryDatabase(onDeliveryJob: (announcementId: string) => void): Database {
+export function createMemoryDatabase(onDeliveryJob: (announcementId: string) => void): MemoryDatabase {
   let committedTables = createTables();
   let previousTransaction: Promise<unknown> = Promise.resolve();
 
   return {
+    get tables() {
+      return committedTables;
+    },
     get repositories() {
       return createRepositories(committedTables);
     },

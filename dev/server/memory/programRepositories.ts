@@ -26,6 +26,7 @@ export function createProgramRepositories(
       ...createRecordRepository(programs),
       delete: (programId) => cascadeProgramDeletion(tables, programId),
       listByDate: (wardId, range) => listByDate(programs, wardId, range),
+      listWardsSavedBy: (userId) => programs.list((row) => row.savedBy === userId),
       listSoleAuthorDrafts: (userId) =>
         programs.list(
           ({ id, statusChangedAt }) =>

@@ -71,6 +71,8 @@ export function createRecordRepositories(
           await receipts.update((row) => row === receipt, { reply: { ...receipt.reply, ...patch } });
         }
       },
+      deleteByRecord: ({ id, wardId }) =>
+        receipts.delete((row) => row.wardId === wardId && Reflect.get(row.reply, 'id') === id),
       deleteBefore: (cutoff) => receipts.delete((row) => row.createdAt < cutoff),
     },
   };

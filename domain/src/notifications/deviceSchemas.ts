@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { idSchema } from '../fields/fieldSchemas';
 
 export const notificationChoicesSchema = z.object({
   pushEnabled: z.boolean(),
@@ -24,4 +25,5 @@ export const deviceRegistrationSchema = notificationChoicesSchema.extend({
 });
 export type DeviceRegistration = z.output<typeof deviceRegistrationSchema>;
 
-export type DeviceSetting = NotificationChoices & { deviceId: string; wardId: string };
+export const deviceSettingSchema = notificationChoicesSchema.extend({ deviceId: idSchema, wardId: idSchema });
+export type DeviceSetting = z.output<typeof deviceSettingSchema>;

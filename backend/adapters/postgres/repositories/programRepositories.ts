@@ -39,6 +39,8 @@ export function createProgramRepository(db: NodePgDatabase): ProgramRepository {
       const rows = await applyDateRange(db.select().from(programs).$dynamic(), programs, wardId, range);
       return rows.sort(compareByDate);
     },
+    listWardsSavedBy: (userId) =>
+      db.selectDistinct({ wardId: programs.wardId }).from(programs).where(eq(programs.savedBy, userId)),
     listSoleAuthorDrafts(userId) {
       const revisionsByOthers = db
         .select({ revision: programRevisions.revision })

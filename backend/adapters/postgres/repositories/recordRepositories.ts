@@ -61,6 +61,11 @@ export function createReceiptRepository(db: NodePgDatabase): ReceiptRepository {
         .set({ reply: sql`${writeReceipts.reply} || ${JSON.stringify(patch)}::jsonb` })
         .where(sql`${writeReceipts.reply} ->> ${field} = ${userId}`);
     },
+    async deleteByRecord({ id, wardId }) {
+      await db
+        .delete(writeReceipts)
+        .where(and(eq(writeReceipts.wardId, wardId), sql`${writeReceipts.reply} ->> 'id' = ${id}`));
+    },
     async deleteBefore(cutoff) {
       await db.delete(writeReceipts).where(lt(writeReceipts.createdAt, cutoff));
     },

@@ -23,17 +23,22 @@ async function lockAffectedWards(repositories: Repositories, userId: string): Pr
   const rows = [
     ...follows.map(({ membership }) => membership),
     ...(await repositories.announcements.listByAuthor(userId)),
-    ...(await repositories.programs.listSoleAuthorDrafts(userId)),
+    ...(await repositories.programs.listWardsSavedBy(userId)),
   ];
   const wardIds = new Set(rows.map(({ wardId }) => wardId).sort());
   for (const wardId of wardIds) await repositories.wards.lock(wardId);
   return wardIds;
 }
 
-async function deleteUnpublishedWork({ announcements, programs, tombstones }: Repositories, userId: string) {
+async function deleteUnpublishedWork(
+  { announcements, programs, receipts, tombstones }: Repositories,
+  userId: string,
+) {
   for (const { id, wardId, status } of await announcements.listByAuthor(userId)) {
     if (status === 'published') continue;
     await announcements.delete(id);
+    // The stored reply to an editor's edit or rejection holds a copy of the text.
+    await receipts.deleteByRecord({ id, wardId });
     await tombstones.insert({ id, wardId });
   }
   for (const { id, wardId } of await programs.listSoleAuthorDrafts(userId)) {

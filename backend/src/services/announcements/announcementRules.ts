@@ -28,6 +28,8 @@ export const ANNOUNCEMENT_KIND: RecordKind<StoredAnnouncement> = {
   minimumRole: 'auxiliary',
   getRepository: ({ announcements }) => announcements,
   isVisibleToMembers: ({ status }) => status === 'published',
+  // Publish advances savedAt.
+  getStatusChangedAt: ({ status, savedAt }) => (status === 'published' ? savedAt : null),
   assertEditable(announcement, membership) {
     const { status } = announcement;
     if (includesRole(membership.role, 'editor') && (status === 'submitted' || status === 'published')) return;

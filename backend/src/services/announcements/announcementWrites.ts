@@ -89,7 +89,14 @@ export function publishAnnouncement(caller: Caller, id: string, request: Publish
     if (stored.status === 'published' || write.outcome === 'superseded') return buildReply(write, stored);
 
     if (caller.pushSender) await repositories.deliveries.enqueue(id);
-    return storeIfLatest(write, { ...stored, status: 'published', rejectReason: null, publishedAt: now });
+    const { savedAt } = buildNextHeader(write);
+    return storeIfLatest(write, {
+      ...stored,
+      savedAt,
+      status: 'published',
+      rejectReason: null,
+      publishedAt: now,
+    });
   });
 }
 

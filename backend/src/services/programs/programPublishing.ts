@@ -3,24 +3,24 @@ import type { WorkingProgram } from '@prelude/domain/programs/programSchemas';
 import type { PublishRequest, WriteMetadata, WriteReply } from '@prelude/domain/writes/writeSchemas';
 import type { StoredProgram } from '../../ports/recordRepositories';
 import type { Caller } from '../context';
-import { addDuration } from '../durations';
-import { assertRevisionUnchanged, runStatusChange, type RecordWrite } from '../records/recordWrites';
+import {
+  assertRevisionUnchanged,
+  runStatusChange,
+  wasPressedBefore,
+  type RecordWrite,
+} from '../records/recordWrites';
 import { RefusalError } from '../refusalError';
 import { markContentChanged } from '../wards/wardVersions';
 import { PROGRAM_KIND } from './programKind';
 import { loadWorkingProgram } from './programReads';
 
-/** `pressedAt` is late by the request's latency, which the app's 10 s timeout bounds. */
-const LATENCY_TOLERANCE_MS = 10_000;
-
 /** Runs `changePublication` unless a save, Publish or Unpublish was pressed after this write. */
 async function applyIfLatest(
-  { repositories, stored, pressedAt, outcome }: RecordWrite<StoredProgram>,
+  write: RecordWrite<StoredProgram>,
   changePublication: () => Promise<void>,
 ): Promise<WriteReply<WorkingProgram>> {
-  const hasLaterStatusChange =
-    stored.statusChangedAt !== null && stored.statusChangedAt > addDuration(pressedAt, LATENCY_TOLERANCE_MS);
-  if (outcome === 'superseded' || hasLaterStatusChange) {
+  const { repositories, stored, pressedAt, outcome } = write;
+  if (outcome === 'superseded' || wasPressedBefore(write, stored.statusChangedAt)) {
     return { ...(await loadWorkingProgram(repositories, stored)), outcome: 'superseded' };
   }
   await changePublication();

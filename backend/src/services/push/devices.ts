@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { DeviceRegistration } from '@prelude/domain/notifications/deviceSchemas';
+import type { DeviceRegistration, DeviceSetting } from '@prelude/domain/notifications/deviceSchemas';
 import type { Caller } from '../context';
 import { createForbiddenError } from '../wards/wardAccess';
 
@@ -7,7 +7,7 @@ export function registerDevice(
   { database, userId, tokenHash }: Caller,
   { deviceId, wardId }: { deviceId: string; wardId: string },
   { platform, pushToken, ...choices }: DeviceRegistration,
-): Promise<void> {
+): Promise<DeviceSetting> {
   return database.runTransaction(async ({ devices, memberships }) => {
     const membership = await memberships.find({ wardId, userId });
     if (!membership) throw createForbiddenError('member');
@@ -22,6 +22,7 @@ export function registerDevice(
     if (!isDeepStrictEqual(previousDevice?.choices, choices)) {
       await memberships.update(membership, { notificationChoices: choices });
     }
+    return { deviceId, wardId, ...choices };
   });
 }
 

@@ -12,6 +12,8 @@ export interface RecordKind<Stored extends StoredRecord> {
   getRepository(repositories: Repositories): RecordRepository<Stored>;
   /** Whether a change to `record` changes what members read. */
   isVisibleToMembers(record: Stored): boolean;
+  /** A deletion that was pressed before this time is superseded, even if the revision is unchanged. */
+  getStatusChangedAt?(record: Stored): Date | null;
   /** Throws unless `membership` may change or delete `record`; `minimumRole` has already been checked. */
   assertEditable?(record: Stored, membership: StoredMembership): void;
 }

@@ -10,6 +10,7 @@ import {
   findRecordWardId,
   runRecordSave,
   runRecordWrite,
+  wasPressedBefore,
   type RecordWrite,
   type WriteTarget,
 } from './recordWrites';
@@ -91,7 +92,9 @@ export async function deleteRecord<Stored extends StoredRecord>(
     const { repositories, stored, outcome } = write;
     if (!stored) return { outcome };
     kind.assertEditable?.(stored, write.membership);
-    if (outcome === 'superseded') return { outcome };
+    if (outcome === 'superseded' || wasPressedBefore(write, kind.getStatusChangedAt?.(stored))) {
+      return { outcome: 'superseded' as const };
+    }
 
     await kind.getRepository(repositories).delete(stored.id);
     await repositories.tombstones.insert({ id: stored.id, wardId });

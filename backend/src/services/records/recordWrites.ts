@@ -2,7 +2,7 @@ import { resolveWriteOutcome, type WriteOutcome } from '@prelude/domain/writes/l
 import type { WriteMetadata } from '@prelude/domain/writes/writeSchemas';
 import type { StoredRecord } from '../../ports/recordRepositories';
 import type { Caller } from '../context';
-import { subtractDuration } from '../durations';
+import { addDuration, subtractDuration } from '../durations';
 import { RefusalError } from '../refusalError';
 import { createForbiddenError, runWardTransaction, type WardWriter } from '../wards/wardAccess';
 import { runIdempotently } from './idempotency';
@@ -18,6 +18,17 @@ export interface RecordWrite<Current> extends WardWriter {
 }
 
 export type WriteTarget = WriteMetadata & { id: string };
+
+/** `pressedAt` is late by the request's latency, which the app's 10 s timeout bounds. */
+const LATENCY_TOLERANCE_MS = 10_000;
+
+/** Orders a write against a status change, which has no revision of its own to compare. */
+export function wasPressedBefore(
+  { pressedAt }: RecordWrite<unknown>,
+  statusChangedAt: Date | null | undefined,
+): boolean {
+  return !!statusChangedAt && addDuration(pressedAt, LATENCY_TOLERANCE_MS) < statusChangedAt;
+}
 
 function createDeletedError(noun: string): RefusalError {
   return new RefusalError(409, 'deleted', `This ${noun} was deleted.`);
