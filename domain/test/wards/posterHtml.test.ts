@@ -22,7 +22,7 @@ const OPTIONS = {
 test.each(['Cedar Hollow Ward', 'Sundays at 9:00 AM', 'CEDAR7', 'https://prelude.example/join/CEDAR7'])(
   'the poster shows "%s"',
   (text) => {
-    expect(renderPosterDocument(OPTIONS).html).toContain(`>${text}<`);
+    expect(renderPosterDocument(OPTIONS).html.replaceAll('<wbr />', '')).toContain(`>${text}<`);
   },
 );
 
