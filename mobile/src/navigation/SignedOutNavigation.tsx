@@ -1,4 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { signInLinking } from './linking';
 import type { SignInRoutes } from './routes';
 import { screens } from './screens';
 import { ThemedNavigationContainer } from './ThemedNavigationContainer';
@@ -7,7 +8,7 @@ const Stack = createNativeStackNavigator<SignInRoutes>();
 
 export function SignedOutNavigation() {
   return (
-    <ThemedNavigationContainer>
+    <ThemedNavigationContainer linking={signInLinking}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={screens.Welcome} />
         <Stack.Screen name="CodeEntry" component={screens.CodeEntry} />

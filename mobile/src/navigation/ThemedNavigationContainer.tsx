@@ -1,5 +1,11 @@
-import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+  type LinkingOptions,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { cancelConfirmation } from '../components/overlays/confirmAction';
 import { useTheme } from '../theme/ThemeProvider';
 import type { RootRoutes } from './routes';
 
@@ -11,8 +17,24 @@ interface ThemedNavigationContainerProps {
   children: ReactNode;
 }
 
+/** Returns container props that cancel an open confirmation when its screen loses focus or the session ends. */
+function useConfirmationCleanup() {
+  const ref = useNavigationContainerRef<RootRoutes>();
+  const focusedRouteKey = useRef<string>(undefined);
+  useEffect(() => cancelConfirmation, []);
+
+  function handleStateChange(): void {
+    const routeKey = ref.getCurrentRoute()?.key;
+    if (routeKey !== focusedRouteKey.current) cancelConfirmation();
+    focusedRouteKey.current = routeKey;
+  }
+
+  return { ref, onStateChange: handleStateChange };
+}
+
 export function ThemedNavigationContainer(props: ThemedNavigationContainerProps) {
   const { colors, scheme } = useTheme();
+  const cleanupProps = useConfirmationCleanup();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -21,5 +43,5 @@ export function ThemedNavigationContainer(props: ThemedNavigationContainerProps)
     }),
     [colors, scheme],
   );
-  return <NavigationContainer {...props} theme={theme} documentTitle={DOCUMENT_TITLE} />;
+  return <NavigationContainer {...props} {...cleanupProps} theme={theme} documentTitle={DOCUMENT_TITLE} />;
 }

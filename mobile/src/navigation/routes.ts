@@ -47,7 +47,7 @@ export type RootRoutes = {
   WardList: undefined;
   PersonEditor: { personId?: string } | undefined;
   PasteNames: undefined;
-  MissionaryEditor: { missionaryId?: string } | undefined;
+  MissionaryEditor: { missionaryId?: string; kind?: 'servingHere' } | undefined;
   DraftsReview: undefined;
 
   Team: undefined;
