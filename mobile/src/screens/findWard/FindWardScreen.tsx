@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 import { ListCard } from '../../components/Card';
 import { toOptions } from '../../components/choice';
 import { IconButton } from '../../components/IconButton';
@@ -43,9 +43,8 @@ function renderTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 /** An unfocused tab is unmounted, which releases the camera and makes the next visit ask for permission afresh. */
-function TabLayout({ children }: { children: ReactNode }) {
+function TabLayout({ contentStyle, children }: { contentStyle: ViewStyle; children: ReactNode }) {
   const navigation = useRootNavigation();
-  const contentStyle = useContentStyle();
   if (!useIsFocused()) return null;
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={contentStyle}>
@@ -70,6 +69,8 @@ function TabLayout({ children }: { children: ReactNode }) {
 export function FindWardScreen() {
   const navigation = useRootNavigation();
   const hasWard = useContext(WardContext) !== null;
+  // Read outside the navigator: inside, its top tab bar would replace the bottom inset with 0.
+  const contentStyle = useContentStyle();
   const header = hasWard ? (
     <ScreenHeader title="Find a ward" />
   ) : (
@@ -88,7 +89,7 @@ export function FindWardScreen() {
         initialRouteName="EnterCode"
         backBehavior="none"
         tabBar={renderTabBar}
-        screenLayout={({ children }) => <TabLayout>{children}</TabLayout>}
+        screenLayout={({ children }) => <TabLayout contentStyle={contentStyle}>{children}</TabLayout>}
         screenOptions={{ headerShown: false, tabBarPosition: 'top', sceneStyle: styles.scene }}
       >
         <Tabs.Screen name="ScanQr" component={ScanQrTab} />

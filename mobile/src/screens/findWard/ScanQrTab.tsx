@@ -14,15 +14,27 @@ import { WardPreviewByCode } from './WardPreviewCard';
 export function ScanQrTab({ navigation }: FindWardScreenProps<'ScanQr'>) {
   const styles = useStyles();
   const { QrScanner } = useAdapters();
-  const [payload, setPayload] = useState<string | null>(null);
-  const code = payload === null ? null : parseWardQr(payload);
+  const [code, setCode] = useState<string | null>(null);
+  const [hasForeignPayload, setHasForeignPayload] = useState(false);
+
+  // One frame can hold several QR codes, so a foreign payload must not replace a ward's code.
+  function handleScan(payload: string): void {
+    const scannedCode = parseWardQr(payload);
+    if (scannedCode === null) setHasForeignPayload(true);
+    else setCode(scannedCode);
+  }
+
+  function restartScan(): void {
+    setCode(null);
+    setHasForeignPayload(false);
+  }
 
   if (code !== null) {
     return (
       <>
         <WardPreviewByCode code={code} />
         <Card>
-          <Button label="Scan another code" icon="qr-code-outline" onPress={() => setPayload(null)} />
+          <Button label="Scan another code" icon="qr-code-outline" onPress={restartScan} />
         </Card>
       </>
     );
@@ -33,13 +45,13 @@ export function ScanQrTab({ navigation }: FindWardScreenProps<'ScanQr'>) {
       <View style={styles.viewfinder}>
         <Suspense>
           <QrScanner
-            onScan={setPayload}
+            onScan={handleScan}
             onUnavailable={() => navigation.navigate('EnterCode', { unavailable: 'camera' })}
           />
         </Suspense>
         <View style={styles.target} />
       </View>
-      <ErrorBanner message={payload && 'That QR code isn’t a Prelude ward code.'} />
+      {hasForeignPayload && <ErrorBanner message="That QR code isn’t a Prelude ward code." />}
       <AppText color="soft" isCentered>
         Point the camera at either QR code on your ward’s poster.
       </AppText>

@@ -2,11 +2,14 @@ import type { FollowRequest } from '@prelude/domain/accounts/accountSchemas';
 import { formatDistance } from '@prelude/domain/wards/distance';
 import { formatMeetingTime, formatTimeZone } from '@prelude/domain/wards/meetingSchedule';
 import type { WardPreview } from '@prelude/domain/wards/wardSchemas';
+import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { IconLine } from '../../components/IconLine';
 import { ErrorBanner } from '../../components/states/Banner';
+import { MessageCard } from '../../components/states/MessageCard';
 import { QueryFallback } from '../../components/states/QueryFallback';
 import { useAction } from '../../hooks/useAction';
 import { useServerQuery } from '../../hooks/useServerQuery';
@@ -20,6 +23,8 @@ export function WardPreviewCard({ ward, request }: { ward: WardPreview; request:
   const goHome = useGoHome();
   const { runTask, isBusy, error } = useAction();
   const isFollowed = useAccount().follows.some(({ wardId }) => wardId === ward.id);
+  // On a small phone, the keyboard would cover the Follow button.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Card>
       <AppText variant="serifTitle" role="heading">
@@ -47,9 +52,16 @@ export function WardPreviewByCode({ code }: { code: string }) {
     error,
     refetch,
   } = useServerQuery(['wardByCode', code], () => fetchWardByCode(session, code));
-  return ward ? (
-    <WardPreviewCard ward={ward} request={{ code }} />
-  ) : (
-    <QueryFallback subject="the ward" error={error} onRetry={refetch} />
-  );
+
+  if (ward === undefined) return <QueryFallback subject="the ward" error={error} onRetry={refetch} />;
+  if (ward === null) {
+    return (
+      <MessageCard
+        icon="search-outline"
+        title="No ward has that code"
+        message="It may have been replaced. Ask a ward leader for the current one."
+      />
+    );
+  }
+  return <WardPreviewCard ward={ward} request={{ code }} />;
 }

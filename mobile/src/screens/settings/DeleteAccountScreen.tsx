@@ -25,8 +25,9 @@ function BlockingWardCard({ ward }: { ward: WardPreview }) {
   const navigation = useRootNavigation();
   const [isDeleting, setIsDeleting] = useState(false);
 
-  function openTeam(): void {
-    void selectWard(session, ward.id);
+  async function openTeam(): Promise<void> {
+    // The Team route exists only once the current ward is one that the user administers.
+    await selectWard(session, ward.id);
     navigation.navigate('Team');
   }
 
@@ -37,7 +38,7 @@ function BlockingWardCard({ ward }: { ward: WardPreview }) {
           label="Hand over"
           accessibleName={`Hand over ${ward.name}`}
           variant="primary"
-          onPress={openTeam}
+          onPress={() => void openTeam()}
         />
         <Button
           label="Delete ward"

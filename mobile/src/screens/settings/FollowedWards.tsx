@@ -50,6 +50,7 @@ function FollowedWard({ follow }: { follow: Follow }) {
   return (
     <Column gap="xs" style={styles.ward}>
       <ListRow
+        caption={isCurrent ? 'Showing now' : undefined}
         title={ward.name}
         details={[formatMeetingTime(ward)]}
         badge={role === 'member' ? null : { label: describeAssignment(follow) }}

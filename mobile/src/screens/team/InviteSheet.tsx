@@ -33,7 +33,12 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
     <Sheet
       title="Invite someone"
       onClose={onClose}
-      footer={<Button label="Send invitation" variant="primary" isBusy={isBusy} onPress={submitForm} />}
+      footer={
+        <>
+          <ErrorBanner message={error} />
+          <Button label="Send invitation" variant="primary" isBusy={isBusy} onPress={submitForm} />
+        </>
+      }
     >
       <FormTextField
         {...EMAIL_INPUT_PROPS}
@@ -44,7 +49,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }) {
         autoFocus
       />
       <RoleFields value={assignment} onChange={setAssignment} />
-      <ErrorBanner message={error} />
     </Sheet>
   );
 }

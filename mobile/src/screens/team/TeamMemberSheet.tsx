@@ -19,6 +19,7 @@ export function TeamMemberSheet({ member, onClose }: { member: TeamMember; onClo
   });
   const name = member.displayName || member.email;
   const isSelf = member.userId === session.userId;
+  const isChanged = assignment.role !== member.role || assignment.auxGroup !== member.auxGroup;
 
   async function saveRole(): Promise<void> {
     await assignRole(session, member, assignment);
@@ -27,19 +28,16 @@ export function TeamMemberSheet({ member, onClose }: { member: TeamMember; onClo
   }
 
   async function confirmAndRemove(): Promise<void> {
-    const message =
-      'They lose access at once, and can’t follow the ward again until an admin lets them back in.';
-    if (
-      !(await confirmAction({
-        title: `Remove ${name}?`,
-        message,
-        confirmLabel: 'Remove',
-        isDestructive: true,
-      }))
-    )
-      return;
+    const isConfirmed = await confirmAction({
+      title: `Remove ${name}?`,
+      message: 'They lose access at once, and can’t follow the ward again until an admin lets them back in.',
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
     await removeFollower(session, member);
     onClose();
+    showToast({ title: `${name} was removed` });
   }
 
   return (
@@ -48,7 +46,16 @@ export function TeamMemberSheet({ member, onClose }: { member: TeamMember; onClo
       subtitle={member.email}
       onClose={onClose}
       footer={
-        <Button label="Save role" variant="primary" isBusy={isBusy} onPress={() => runTask(saveRole)} />
+        <>
+          <ErrorBanner message={error} />
+          <Button
+            label="Save role"
+            variant="primary"
+            isBusy={isBusy}
+            isDisabled={!isChanged}
+            onPress={() => runTask(saveRole)}
+          />
+        </>
       }
     >
       <RoleFields value={assignment} onChange={setAssignment} />
@@ -59,7 +66,6 @@ export function TeamMemberSheet({ member, onClose }: { member: TeamMember; onClo
           title="Only another admin can make you an admin again."
         />
       )}
-      <ErrorBanner message={error} />
       {!isSelf && (
         <Button label="Remove from ward" variant="danger" onPress={() => runTask(confirmAndRemove)} />
       )}

@@ -1,8 +1,9 @@
 import type { TeamMember } from '@prelude/domain/access/accessSchemas';
 import { describeAssignment, ROLES } from '@prelude/domain/access/roles';
 import { normalizeForSearch, searchByText } from '@prelude/domain/text/search';
-import { formatCount } from '@prelude/domain/text/wording';
+import { formatCount, joinDetails } from '@prelude/domain/text/wording';
 import { useMemo, useState } from 'react';
+import { Button } from '../../components/Button';
 import { SearchField } from '../../components/fields/TextField';
 import { IconButton } from '../../components/IconButton';
 import { ListScreen } from '../../components/layouts/ListScreen';
@@ -32,7 +33,7 @@ function sortLeadersFirst(members: readonly TeamMember[]) {
 
 export function TeamScreen() {
   const session = useSession();
-  const { wardId } = useWard();
+  const { wardId, ward } = useWard();
   const { data: team, error, refetch } = useServerQuery(['team', wardId], () => fetchTeam(session, wardId));
   const [query, setQuery] = useState('');
   const [openSheet, setOpenSheet] = useState<TeamMember | 'invite' | null>(null);
@@ -49,7 +50,7 @@ export function TeamScreen() {
         header={
           <ScreenHeader
             title="Team"
-            subtitle={team && formatCount(members.length, 'follower')}
+            subtitle={joinDetails([ward.name, team && formatCount(members.length, 'follower')])}
             action={
               <IconButton
                 label="Invite someone"
@@ -88,6 +89,15 @@ export function TeamScreen() {
         {team && (
           <>
             <ErrorBanner message={error} />
+            {members.length === 1 && team.invites.length === 0 && (
+              <MessageCard
+                icon="people-outline"
+                title="It’s just you so far"
+                message="Invite an editor to help with the program, or another admin to share or take over the ward."
+              >
+                <Button label="Invite by email" variant="primary" onPress={() => setOpenSheet('invite')} />
+              </MessageCard>
+            )}
             <PendingInvites invites={team.invites} onChanged={refetch} />
             <RemovedFollowers followers={team.removedFollowers} onChanged={refetch} />
             <SectionHeading title="Leaders and followers" />

@@ -11,17 +11,14 @@ import { deleteWard } from '../../services/wards/wardSettings';
 interface DeleteWardSheetProps {
   ward: WardPreview;
   onClose: () => void;
-  /** Called before the ward leaves the account, while its screens are still mounted. */
-  onDeleted?: () => void;
 }
 
-export function DeleteWardSheet({ ward, onClose, onDeleted }: DeleteWardSheetProps) {
+export function DeleteWardSheet({ ward, onClose }: DeleteWardSheetProps) {
   const session = useSession();
   const { runTask, isBusy, error } = useAction();
 
   async function performDeletion(): Promise<void> {
     await deleteWard(session, ward.id);
-    onDeleted?.();
     await forgetWard(session, ward.id);
     showToast({ title: `${ward.name} was deleted` });
   }

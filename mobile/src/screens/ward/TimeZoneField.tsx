@@ -15,13 +15,21 @@ interface TimeZoneFieldProps {
   onChange: (timeZone: string) => void;
 }
 
+/** tzdb lists only a zone's four largest cities, which omits places that have many wards. */
+const EXTRA_PLACES_BY_ZONE: Record<string, string[]> = {
+  'America/Denver': ['Salt Lake City', 'Provo', 'Utah', 'Idaho'],
+  'America/Phoenix': ['Arizona'],
+  'America/Los_Angeles': ['Las Vegas', 'Seattle', 'California'],
+};
+
 function getCityName(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
 function listZones() {
   return rawTimeZones.map(({ name, alternativeName, mainCities, countryName, group }) => {
-    const places = [...new Set([getCityName(name), ...mainCities, countryName])].join(', ');
+    const extraPlaces = EXTRA_PLACES_BY_ZONE[name] ?? [];
+    const places = [...new Set([getCityName(name), ...extraPlaces, ...mainCities, countryName])].join(', ');
     return {
       name,
       aliases: group,

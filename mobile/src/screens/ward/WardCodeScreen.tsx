@@ -81,7 +81,10 @@ export function WardCodeScreen() {
           onPress={() => printing.runTask(printPoster)}
         />
       </Card>
-      <Card title="Has the code gone too far?">
+      <Card title="Replace the code">
+        <AppText color="soft">
+          If it has reached people outside the ward, make a new one and reprint the poster.
+        </AppText>
         <ErrorBanner message={regenerating.error} />
         <Button
           label="Regenerate code and QR"

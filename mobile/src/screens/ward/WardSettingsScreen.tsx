@@ -22,7 +22,6 @@ import { WardFormScreen } from './WardFormScreen';
 function WardTools() {
   const session = useSession();
   const navigation = useRootNavigation();
-  const goBack = useGoBack();
   const { sharing } = useAdapters();
   const { ward, today } = useWard();
   const { runTask, isBusy, error } = useAction();
@@ -57,7 +56,7 @@ function WardTools() {
           onPress={() => setIsDeleting(true)}
         />
       </ListCard>
-      {isDeleting && <DeleteWardSheet ward={ward} onClose={() => setIsDeleting(false)} onDeleted={goBack} />}
+      {isDeleting && <DeleteWardSheet ward={ward} onClose={() => setIsDeleting(false)} />}
     </>
   );
 }

@@ -21,10 +21,12 @@ export function selectWard(session: Session, wardId: string): Promise<void> {
 }
 
 export async function storeFollow(session: Session, follow: Follow): Promise<void> {
-  await selectWard(session, follow.wardId);
+  // A notice that this ward or a role in it was lost no longer applies.
+  await session.stores.notices.set(follow.wardId, undefined);
   await patchAccount(session, ({ follows }) => ({
     follows: [...follows.filter(({ wardId }) => wardId !== follow.wardId), follow],
   }));
+  await selectWard(session, follow.wardId);
 }
 
 export async function followWard(session: Session, request: FollowRequest): Promise<void> {
