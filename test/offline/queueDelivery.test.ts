@@ -13,6 +13,7 @@ import {
   shiftClock,
   test,
 } from './offlineTest';
+import { SimulatedDevice } from './simulatedDevice';
 
 test('a write survives a kill that follows its save immediately', async ({ team, program, device }) => {
   await device.queueCommands(program, buildProgramSave(program, { theme: 'Hope' }));
@@ -102,6 +103,25 @@ test('writes keep their order when the device clock is set back', async ({ team,
   await device.runSync();
 
   expect(await listThemes(team, 'working')).toEqual(['Second']);
+});
+
+test('two browser tabs do not overwrite each other’s queued writes', async ({
+  api,
+  team,
+  program,
+  device,
+}) => {
+  const secondTab = new SimulatedDevice(api.url, device.disk);
+  await secondTab.launchApp();
+  await secondTab.signIn(team.editor);
+  await device.queueCommands(program, buildProgramSave(program, { theme: 'First' }));
+  shiftClock(1000);
+  await secondTab.queueCommands(program, buildProgramSave(program, { theme: 'Second' }));
+
+  await device.launchApp();
+  await device.runSync();
+
+  expect(await listSavedThemes(team, program)).toEqual(['First', 'Second']);
 });
 
 test.for([429, 500, 503])('a write is retried after status %i', async (status, { team, program, device }) => {

@@ -18,7 +18,6 @@ export const NETWORK_MODES = ['online', 'offline', 'losingReplies'] as const;
 
 /** The app's real stores and services, on a disk and a network that the test controls. */
 export class SimulatedDevice {
-  readonly disk = new MemoryDisk();
   readonly keychain = new Map<string, string>();
   readonly push = { register: vi.fn(), unregister: vi.fn(async () => {}), onReceive: vi.fn() };
   readonly reminders = { replaceSchedule: vi.fn(async () => {}), onReceive: vi.fn() };
@@ -26,7 +25,10 @@ export class SimulatedDevice {
   services!: AppServices;
   private process = { remainingOperationCount: 0 };
 
-  constructor(private readonly serverUrl: string) {}
+  constructor(
+    private readonly serverUrl: string,
+    readonly disk = new MemoryDisk(),
+  ) {}
 
   get session(): Session {
     const { session } = this.services.state.getState();

@@ -49,7 +49,7 @@ function ItemRow({
       {...rowProps}
       leading={tile}
       trailingIcon="musical-notes"
-      accessibleName={`${[label, hymnNumber, heading, ...details].join(', ')}. Open the music`}
+      accessibleName={`${[label, heading, ...details].filter(Boolean).join(', ')}. Open the music for number ${hymnNumber}`}
       onPress={() => onOpenUrl(hymnUrl)}
     />
   );

@@ -30,7 +30,7 @@ export async function updateConflictNotices(
   if (wasPublishCancelled) {
     await notices.set(publishNoticeKey, {
       title: 'Your version was not published',
-      message: `${write.label}: Look it over, then publish it again.`,
+      message: `${write.label}: Open it, and publish the version that you want.`,
     });
   } else if (write.action === 'publish' && outcome !== 'superseded') {
     await notices.set(publishNoticeKey, undefined);
