@@ -34,7 +34,11 @@ export const timeSchema = z
 
 export const timestampSchema = z.iso
   .datetime({ offset: true, error: 'Choose a real date and time.' })
-  .refine((timestamp) => SUPPORTED_YEAR.test(timestamp), 'Choose a year from 1900 to 2999.');
+  // Replies are in UTC, so the UTC year is the one to check. toJSON returns null for an invalid date.
+  .refine(
+    (timestamp) => SUPPORTED_YEAR.test(new Date(timestamp).toJSON()),
+    'Choose a year from 1900 to 2999.',
+  );
 
 export const timeZoneSchema = z
   .string('Choose a time zone.')

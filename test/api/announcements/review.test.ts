@@ -167,6 +167,7 @@ describeOnEachStore('announcement review', (test) => {
     { title: '' },
     { endsAt: '2030-01-15T02:00:00Z' },
     { startsAt: '2030-02-30T02:00:00Z' },
+    { startsAt: '2999-12-31T19:00:00-07:00' },
   ])('a save with %j is refused by field name', async (fields, { ward, editor }) => {
     const reply = await createRecordClient('announcements', ward).save(editor, fields);
     expectRefusal(reply, 400, 'invalid_input', Object.keys(fields)[0]);
