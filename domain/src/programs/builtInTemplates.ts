@@ -8,7 +8,7 @@ type OutlineEntry = ItemType | [type: ItemType, text: string];
 function defineTemplate(name: string, title: string, outline: OutlineEntry[]): TemplateContent {
   const items = outline.map((entry, index) => {
     const [type, text] = typeof entry === 'string' ? [entry, ''] : entry;
-    // applyTemplate replaces these ids with UUIDs.
+    // Placeholder ids: a program or template that is made from these items gets UUIDs.
     return createItem(String(index), type, { text });
   });
   return { name, title, noMeeting: false, items };

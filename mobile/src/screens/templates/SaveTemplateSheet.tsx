@@ -27,10 +27,12 @@ export function SaveTemplateSheet({ source, onClose, onCreated }: SaveTemplateSh
 
   const saveTemplate = form.handleSubmit(({ name }) => {
     const id = createId();
+    // The items of a built-in template have placeholder ids, which the server would refuse.
+    const items = source.items.map((item) => ({ ...item, id: createId() }));
     writer.submitWrite({
       record: { id, revision: 0 },
       label: name,
-      commands: [{ action: 'save', kind: 'template', content: createTemplate(name, source) }],
+      commands: [{ action: 'save', kind: 'template', content: createTemplate(name, { ...source, items }) }],
       successMessage: 'Template saved',
       onQueued: () => {
         onClose();
