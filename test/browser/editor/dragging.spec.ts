@@ -75,16 +75,19 @@ test('holding an item at the bottom edge scrolls the list to its end', async ({ 
   await expect(getItemRows(page)).toHaveText(toRowTexts('BCDEFGHIJKLMNOPA'));
 });
 
-test('a swipe over the rows scrolls the list, also after a tap on a handle', async ({ team, openEditor }) => {
+test('an item drops on the right row after a tap on its handle and a swipe that scrolls', async ({
+  team,
+  openEditor,
+}) => {
   const page = await openEditor(await saveProgram(team, { items }));
   const pointer = await createPointer(page, 'touch');
-  await page.getByTestId('drag-handle').first().tap();
+  await page.getByTestId('drag-handle').nth(7).tap();
   await getItemRows(page).first().hover();
-
   await pressAndMove(page, pointer, { x: 150, y: 740 }, 80);
   await pointer.release();
+  await expect(getButton(page, 'Note P')).toBeInViewport({ ratio: 1 });
 
-  await expect(getButton(page, 'Note P')).toBeInViewport();
-  await dragItem(page, pointer, 13, 12);
-  await expect(getItemRows(page)).toHaveText(toRowTexts('ABCDEFGHIJKLNMOP'));
+  await dragItem(page, pointer, 7, 9);
+
+  await expect(getItemRows(page)).toHaveText(toRowTexts('ABCDEFGIJHKLMNOP'));
 });
