@@ -18,7 +18,9 @@ export function PhoneDateTimeInput({
   children,
 }: DateTimeInputProps) {
   const { scheme, colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isToggledOpen, setIsToggledOpen] = useState(false);
+  // Clearing the value closes the inline picker, which cannot show an empty selection.
+  const isExpanded = isToggledOpen && value !== null;
   const shownValue = value ?? initialValue;
   const pickerProps = {
     mode,
@@ -31,8 +33,8 @@ export function PhoneDateTimeInput({
     Keyboard.dismiss();
     if (Platform.OS === 'android') return DateTimePickerAndroid.open(pickerProps);
     // The inline picker fires no event for the value that it opens on.
-    if (value === null && !isExpanded) onChange(initialValue);
-    setIsExpanded(!isExpanded);
+    if (value === null) onChange(initialValue);
+    setIsToggledOpen(!isExpanded);
   }
 
   return (

@@ -6,9 +6,11 @@ export function PhoneHtmlPreview({ html, title }: HtmlPreviewProps) {
   return (
     <WebView
       source={{ html }}
-      aria-label={title}
+      accessibilityLabel={title}
       originWhitelist={['*']}
       javaScriptEnabled={false}
+      // As on paper, Android's font size setting must not change the layout.
+      textZoom={100}
       nestedScrollEnabled
     />
   );

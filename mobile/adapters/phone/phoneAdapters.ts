@@ -1,12 +1,12 @@
 import * as Linking from 'expo-linking';
-import { addNetworkStateListener } from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import type { ApiClient } from '../../src/ports/apiClient';
-import type { Connectivity, Links } from '../../src/ports/deviceFeatures';
+import type { Links } from '../../src/ports/deviceFeatures';
 import { CameraQrScanner } from '../CameraQrScanner';
 import type { PlatformAdapters } from '../createAdapters';
 import { createCredentialStorage } from '../credentialStorage';
 import { expoLocator } from '../expoLocator';
+import { phoneConnectivity } from './phoneConnectivity';
 import { PhoneDateTimeInput } from './PhoneDateTimeInput';
 import { PhoneHtmlPreview } from './PhoneHtmlPreview';
 import { phoneNotificationPermission } from './phoneNotificationPermission';
@@ -24,13 +24,6 @@ const links: Links = {
   },
 };
 
-const connectivity: Connectivity = {
-  onChange(handler) {
-    const subscription = addNetworkStateListener(({ isConnected }) => handler(isConnected ?? true));
-    return () => subscription.remove();
-  },
-};
-
 export function createPlatformAdapters(api: ApiClient): PlatformAdapters {
   const credentials = createCredentialStorage({
     getItem: (key) => SecureStore.getItemAsync(key),
@@ -42,7 +35,7 @@ export function createPlatformAdapters(api: ApiClient): PlatformAdapters {
   });
   return {
     credentials,
-    connectivity,
+    connectivity: phoneConnectivity,
     links,
     push: createPhonePushGateway({ api, credentials }),
     reminders: phoneReminders,

@@ -1,5 +1,5 @@
 import { PAGE_MARGIN_POINTS } from '@prelude/domain/print/printOptions';
-import { printAsync } from 'expo-print';
+import { printAsync, type FilePrintOptions, type PrintOptions } from 'expo-print';
 import type { Printer } from '../../src/ports/deviceFeatures';
 
 // iOS ignores the CSS @page margin and takes this option; Android does the reverse.
@@ -12,14 +12,17 @@ const margins = {
 
 export const phonePrinter: Printer = {
   async print({ html, width, height }) {
+    const options: PrintOptions & FilePrintOptions = {
+      html,
+      margins,
+      width,
+      height,
+      orientation: width > height ? 'landscape' : 'portrait',
+      // Android's WebView otherwise applies the system font size, which pushes a program onto a second page.
+      textZoom: 100,
+    };
     try {
-      await printAsync({
-        html,
-        margins,
-        width,
-        height,
-        orientation: width > height ? 'landscape' : 'portrait',
-      });
+      await printAsync(options);
     } catch (error) {
       // iOS rejects when the user closes the print sheet.
       const wasCancelled = error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';

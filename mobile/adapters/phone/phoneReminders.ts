@@ -1,4 +1,5 @@
 import type { Reminder } from '@prelude/domain/notifications/reminders';
+import { applicationId } from 'expo-application';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
@@ -32,7 +33,8 @@ function replaceSchedule(reminders: Reminder[]): Promise<void> {
 }
 
 async function openExactAlarmSettings(): Promise<void> {
-  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM);
+  // Without `data`, Android opens a list of every app.
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data: `package:${applicationId}` });
   // An alarm that was set without the permission stays inexact until it is set again.
   await replaceSchedule(currentSchedule);
 }
