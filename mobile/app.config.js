@@ -1,8 +1,28 @@
 const path = require('node:path');
-const { withGradleProperties } = require('expo/config-plugins');
+const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
 
 const APP_ID = process.env.APP_ID || 'org.prelude.app';
 const FONT_NAMES = ['Inter-Regular', 'Inter-Medium', 'Inter-SemiBold', 'Lora-SemiBold'];
+
+// expo-notifications brings these in with ShortcutBadger. Prelude sets no badge.
+const LAUNCHER_BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (apiUrl && !/^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1)(:|\/|$))/.test(apiUrl)) {
@@ -26,6 +46,19 @@ function withLargerStorage(config) {
   });
 }
 
+/** Otherwise Android's messaging library registers with Google at launch, before the user opts in to push. */
+function withoutPushAutoInit(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
+      application,
+      'firebase_messaging_auto_init_enabled',
+      'false',
+    );
+    return manifestConfig;
+  });
+}
+
 module.exports = {
   name: 'Prelude',
   slug: 'prelude',
@@ -38,6 +71,7 @@ module.exports = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
     privacyManifests: { NSPrivacyTracking: false },
   },
   android: {
@@ -52,11 +86,13 @@ module.exports = {
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'com.google.android.gms.permission.AD_ID',
+      ...LAUNCHER_BADGE_PERMISSIONS,
     ],
   },
   web: { output: 'single', favicon: resolveAsset('favicon.png') },
@@ -96,5 +132,6 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
     withLargerStorage,
+    withoutPushAutoInit,
   ],
 };
