@@ -1,0 +1,3 @@
+import { jest } from '@jest/globals';
+
+export const setStringAsync = jest.fn(async () => undefined);

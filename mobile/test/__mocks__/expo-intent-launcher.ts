@@ -1,0 +1,6 @@
+import { jest } from '@jest/globals';
+
+export const ActivityAction = {
+  REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM',
+};
+export const startActivityAsync = jest.fn(async () => ({ resultCode: 0 }));

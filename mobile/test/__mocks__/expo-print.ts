@@ -1,0 +1,3 @@
+import { jest } from '@jest/globals';
+
+export const printAsync = jest.fn(async () => undefined);
