@@ -9,6 +9,7 @@ import { ListScreen } from '../../components/layouts/ListScreen';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
 import { MissionaryCard } from '../../components/missionaries/MissionaryCard';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { Banner } from '../../components/states/Banner';
 import { MessageCard } from '../../components/states/MessageCard';
 import { useMissionaries } from '../../hooks/records/useLists';
 import { useManualSync } from '../../hooks/useBackgroundSync';
@@ -64,7 +65,8 @@ export function MissionariesScreen() {
     (missionaryId: string) => navigation.navigate('Missionary', { missionaryId }),
     [navigation],
   );
-  const addMissionary = () => navigation.navigate('MissionaryEditor');
+  const addMissionary = () =>
+    navigation.navigate('MissionaryEditor', section === 'servingHere' ? { kind: section } : undefined);
 
   return (
     <ListScreen
@@ -117,6 +119,13 @@ export function MissionariesScreen() {
         value={section}
         onChange={setSection}
       />
+      {isEditor && section === 'returned' && candidates.length > 0 && (
+        <Banner
+          tone="accent"
+          icon="lock-closed-outline"
+          title="Only editors can see their contact details and notes."
+        />
+      )}
       {isSearchable && (
         <SearchField label="Search by name or mission" value={query} onChangeText={setQuery} />
       )}

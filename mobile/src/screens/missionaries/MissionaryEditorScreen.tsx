@@ -1,13 +1,10 @@
-import { MISSIONARY_KIND_LABELS } from '@prelude/domain/missionaries/missionaryKinds';
+import { MISSIONARY_KIND_LABELS, type MissionaryKind } from '@prelude/domain/missionaries/missionaryKinds';
 import { missionaryContentSchema, type Missionary } from '@prelude/domain/missionaries/missionarySchemas';
-import { computeEndDate } from '@prelude/domain/missionaries/serviceDates';
-import { Controller, useController, useWatch, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
-import { Button, ButtonRow } from '../../components/Button';
+import { Controller } from 'react-hook-form';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { toOptions } from '../../components/choice';
-import { DateTimeField } from '../../components/fields/DateTimeField';
-import { FormDateTimeField, FormTextField } from '../../components/fields/FormFields';
+import { FormTextField } from '../../components/fields/FormFields';
 import { EMAIL_INPUT_PROPS, NAME_INPUT_PROPS } from '../../components/fields/inputPresets';
 import { SelectField } from '../../components/fields/SelectField';
 import { Banner } from '../../components/states/Banner';
@@ -17,55 +14,28 @@ import { useWard } from '../../hooks/useWard';
 import type { RootScreenProps } from '../../navigation/routes';
 import { RecordFormScreen } from '../status/RecordFormScreen';
 import { RecordGate } from '../status/RecordGate';
+import { ServiceDatesCard } from './ServiceDatesCard';
 
 const KIND_OPTIONS = toOptions(MISSIONARY_KIND_LABELS);
+const BLANK_VALUES = {
+  name: '',
+  mission: '',
+  endDate: null,
+  email: null,
+  mailingAddress: null,
+  phone: null,
+  writeNote: '',
+};
 
-type MissionaryForm = UseFormReturn<
-  z.input<typeof missionaryContentSchema>,
-  unknown,
-  z.output<typeof missionaryContentSchema>
->;
-
-function ServiceDatesCard({ form: { control, setValue } }: { form: MissionaryForm }) {
-  const startDate = useWatch({ control, name: 'startDate' });
-  const { field, fieldState } = useController({ control, name: 'endDate' });
-
-  function setEndDate(endDate: string | null): void {
-    setValue('cameHome', false);
-    field.onChange(endDate);
-  }
-
-  return (
-    <Card title="Dates of service">
-      <FormDateTimeField
-        control={control}
-        name="startDate"
-        mode="date"
-        label="Start date"
-        hint="Not sure? Today will do."
-        initialValue={startDate}
-      />
-      <DateTimeField
-        mode="date"
-        label="End date"
-        hint="Optional. The last day of service."
-        value={field.value ?? null}
-        initialValue={startDate}
-        error={fieldState.error?.message}
-        onChange={setEndDate}
-      />
-      <ButtonRow>
-        <Button label="18 months" onPress={() => setEndDate(computeEndDate(startDate, 18))} />
-        <Button label="2 years" onPress={() => setEndDate(computeEndDate(startDate, 24))} />
-        <Button label="No end" onPress={() => setEndDate(null)} />
-      </ButtonRow>
-    </Card>
-  );
+interface MissionaryEditorProps {
+  missionary: Missionary | undefined;
+  /** The kind that a new record starts with. */
+  initialKind?: MissionaryKind;
 }
 
-function MissionaryEditor({ missionary }: { missionary: Missionary | undefined }) {
+function MissionaryEditor({ missionary, initialKind = 'fullTime' }: MissionaryEditorProps) {
   const { today, ward } = useWard();
-  const initialValues = missionary ?? { name: '', mission: '', startDate: today };
+  const initialValues = missionary ?? { ...BLANK_VALUES, kind: initialKind, startDate: today };
   const state = useRecordForm({
     kind: 'missionary',
     schema: missionaryContentSchema,
@@ -156,7 +126,7 @@ function MissionaryEditor({ missionary }: { missionary: Missionary | undefined }
 export function MissionaryEditorScreen({ route }: RootScreenProps<'MissionaryEditor'>) {
   return (
     <RecordGate title="Missionary" records={useMissionaries()} recordId={route.params?.missionaryId}>
-      {(missionary) => <MissionaryEditor missionary={missionary} />}
+      {(missionary) => <MissionaryEditor missionary={missionary} initialKind={route.params?.kind} />}
     </RecordGate>
   );
 }
