@@ -40,25 +40,36 @@ function showSystemNotification({ title, body, target }: Reminder, onClick: () =
 
 /** Reminders fire only while the tab is open. */
 export function createBrowserReminders(): ReminderScheduler {
+  const handlers = new Set<(notification: IncomingNotification) => void>();
   let schedule: Reminder[] = [];
 
-  function fireDueReminders(handler: (notification: IncomingNotification) => void): void {
+  function notifyHandlers(notification: IncomingNotification): void {
+    handlers.forEach((handler) => handler(notification));
+  }
+
+  function fireDueReminders(): void {
     const now = Date.now();
     const dueReminders = schedule.filter(({ firesAt }) => firesAt <= now && now - firesAt < MAX_LATENESS_MS);
     schedule = schedule.filter(({ firesAt }) => firesAt > now);
     for (const reminder of dueReminders) {
-      handler({ ...reminder, wasTapped: false });
-      showSystemNotification(reminder, () => handler({ ...reminder, wasTapped: true }));
+      notifyHandlers({ ...reminder, wasTapped: false });
+      showSystemNotification(reminder, () => notifyHandlers({ ...reminder, wasTapped: true }));
     }
   }
 
   return {
     async replaceSchedule(reminders) {
+      // A reminder that became due since the last poll is not among `reminders`, and would be lost.
+      fireDueReminders();
       schedule = reminders;
     },
     onReceive(handler) {
-      const timer = setInterval(() => fireDueReminders(handler), POLL_INTERVAL_MS);
-      return () => clearInterval(timer);
+      handlers.add(handler);
+      const timer = setInterval(fireDueReminders, POLL_INTERVAL_MS);
+      return () => {
+        handlers.delete(handler);
+        clearInterval(timer);
+      };
     },
   };
 }

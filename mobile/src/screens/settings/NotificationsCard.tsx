@@ -1,12 +1,13 @@
 import { GROUP_LABELS, GROUPS } from '@prelude/domain/access/groups';
 import type { NotificationChoices } from '@prelude/domain/notifications/deviceSchemas';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/Card';
 import { SwitchRow } from '../../components/fields/SwitchRow';
 import { ListRow } from '../../components/ListRow';
 import { Banner } from '../../components/states/Banner';
 import { useNotificationChoices } from '../../hooks/useNotificationChoices';
-import { useAdapters } from '../../hooks/useServices';
+import { useAdapters, useServices } from '../../hooks/useServices';
 import { useWard } from '../../hooks/useWard';
 
 export function NotificationsCard() {
@@ -15,7 +16,9 @@ export function NotificationsCard() {
   const { choices, isDenied, changeChoices } = useNotificationChoices(currentWard);
   const { openSystemSettings } = notificationPermission;
   const { openExactAlarmSettings } = reminders;
-  const isOn = choices.pushEnabled && !isDenied;
+  // The system can reset a permission without denying it. The master switch then shows off, and asks again.
+  const isGranted = useStore(useServices().state, (state) => state.notificationPermission === 'granted');
+  const isOn = choices.pushEnabled && isGranted;
 
   function renderSwitch(key: keyof NotificationChoices, label: string, hint?: string) {
     const isDisabled = key === 'pushEnabled' ? isDenied : !isOn;

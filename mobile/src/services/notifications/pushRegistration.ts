@@ -5,7 +5,8 @@ import type { Session } from '../session/session';
 
 /**
  * Registers every ward's choices now, because a push token can change between launches, then again on each change.
- * A failed registration is retried on reconnect and at the next launch. Returns a function that stops it.
+ * A failed registration is retried on reconnect, with each refresh of the account, and at the next launch.
+ * Returns a function that stops it.
  */
 export function startPushRegistration(
   { adapters: { push }, preferences }: AppServices,
@@ -28,6 +29,7 @@ export function startPushRegistration(
   scheduleRegistration();
   const subscriptions = [
     stores.notificationChoices.subscribe(scheduleRegistration),
+    stores.account.subscribe(scheduleRegistration),
     stores.status.subscribe((status, previousStatus) => {
       if (previousStatus.isOffline && !status.isOffline) scheduleRegistration();
     }),
