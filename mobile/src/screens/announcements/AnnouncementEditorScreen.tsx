@@ -4,7 +4,8 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { useAnnouncements } from '../../hooks/records/useAnnouncements';
 import { useWard } from '../../hooks/useWard';
-import type { RootScreenProps } from '../../navigation/routes';
+import { useRootNavigation, type RootScreenProps } from '../../navigation/routes';
+import type { Local } from '../../services/queue/localRecords';
 import { RecordFormScreen } from '../status/RecordFormScreen';
 import { RecordGate } from '../status/RecordGate';
 import { AnnouncementFields } from './AnnouncementFields';
@@ -22,24 +23,31 @@ function AnnouncementEditor({
   announcement,
   original,
 }: {
-  announcement: Announcement | undefined;
+  announcement: Local<Announcement> | undefined;
   original: Announcement | undefined;
 }) {
   const { isEditor } = useWard();
+  const navigation = useRootNavigation();
   const editor = useAnnouncementEditor(announcement, original);
   const [isRejecting, setIsRejecting] = useState(false);
+  const [openedRevision] = useState(announcement?.revision);
   const { state } = editor;
   const isReview = isEditor && announcement?.status === 'submitted';
 
   function getActions(): { primary: FormAction; secondary?: FormAction } {
     if (!isEditor) return { primary: { label: 'Submit', onPress: editor.submitAnnouncement } };
+    // Publish was refused because the draft changed, and the form still shows the revision that it opened with.
+    if (isReview && announcement.pending === 'refused' && announcement.revision !== openedRevision) {
+      const reopenForm = () => navigation.replace('AnnouncementEditor', { announcementId: announcement.id });
+      return { primary: { label: 'Show the latest', onPress: reopenForm } };
+    }
     if (announcement?.status === 'published')
       return { primary: { label: 'Save changes', onPress: editor.saveAnnouncement } };
     return {
       primary: { label: 'Publish', onPress: editor.publishAnnouncement },
       secondary: isReview
         ? { label: 'Reject', onPress: () => setIsRejecting(true) }
-        : { label: 'Save draft', onPress: editor.saveAnnouncement },
+        : { label: 'Save draft', onPress: editor.saveDraft },
     };
   }
 
@@ -67,9 +75,11 @@ function AnnouncementEditor({
     >
       <RejectionBanner reason={announcement?.rejectReason} />
       <AnnouncementFields control={state.form.control} />
-      {isRejecting && (
-        <RejectSheet onReject={editor.rejectAnnouncement} onClose={() => setIsRejecting(false)} />
-      )}
+      <RejectSheet
+        isOpen={isRejecting}
+        onReject={editor.rejectAnnouncement}
+        onClose={() => setIsRejecting(false)}
+      />
     </RecordFormScreen>
   );
 }

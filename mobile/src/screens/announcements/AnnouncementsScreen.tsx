@@ -2,8 +2,7 @@ import { GROUP_LABELS, type Group } from '@prelude/domain/access/groups';
 import { isPastEvent } from '@prelude/domain/announcements/announcementSchedule';
 import type { Announcement } from '@prelude/domain/announcements/announcementSchemas';
 import { WHOLE_WARD_LABEL } from '@prelude/domain/announcements/audience';
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { FilterChips } from '../../components/Chips';
 import { toOptions } from '../../components/choice';
 import { IconButton } from '../../components/IconButton';
@@ -15,45 +14,20 @@ import { Column } from '../../components/Stack';
 import { MessageCard } from '../../components/states/MessageCard';
 import { useAnnouncements, useUnreadAnnouncements } from '../../hooks/records/useAnnouncements';
 import { useManualSync } from '../../hooks/useBackgroundSync';
-import { useSession } from '../../hooks/useSession';
 import { useWard } from '../../hooks/useWard';
 import { useRootNavigation } from '../../navigation/routes';
-import { updateWardView } from '../../services/sync/wardViews';
 import { SnapshotGate } from '../status/SnapshotGate';
 import { StatusBanners } from '../status/StatusBanners';
+import { useMarkAsRead } from './useMarkAsRead';
 import { WardAnnouncementCard } from './WardAnnouncementCard';
 
 type Filter = Group | 'all' | 'wholeWard';
 
 const FILTERS = toOptions<Filter>({ all: 'All', wholeWard: WHOLE_WARD_LABEL, ...GROUP_LABELS });
-const READ_TIMEOUT_MS = 20_000;
 
 function matchesFilter({ wholeWard, groups }: Announcement, filter: Filter): boolean {
   if (filter === 'all') return true;
   return filter === 'wholeWard' ? wholeWard : groups.includes(filter);
-}
-
-/** Marks `unread` as read when the user leaves the list, or has had it open for a while. */
-function useMarkAsRead(unread: readonly Announcement[]): void {
-  const session = useSession();
-  const { wardId } = useWard();
-  const isFocused = useIsFocused();
-
-  const markAsRead = useEffectEvent(() => {
-    const announcementsSeenUntil = unread
-      .flatMap(({ publishedAt }) => publishedAt ?? [])
-      .sort()
-      .at(-1);
-    if (announcementsSeenUntil) void updateWardView(session, wardId, { announcementsSeenUntil });
-  });
-  useEffect(() => {
-    if (!isFocused) return undefined;
-    const timer = setTimeout(() => markAsRead(), READ_TIMEOUT_MS);
-    return () => {
-      clearTimeout(timer);
-      markAsRead();
-    };
-  }, [isFocused]);
 }
 
 export function AnnouncementsScreen() {
@@ -63,12 +37,12 @@ export function AnnouncementsScreen() {
   const { published, paging } = useAnnouncements();
   const unread = useUnreadAnnouncements(published);
   const [filter, setFilter] = useState<Filter>('all');
-  useMarkAsRead(unread);
 
   const matches = published.filter((announcement) => matchesFilter(announcement, filter));
   const past = matches.filter((announcement) => isPastEvent(announcement, today, ward.timeZone));
   const coming = matches.filter((announcement) => !past.includes(announcement));
   const canWrite = role !== 'member';
+  useMarkAsRead(unread, matches);
 
   return (
     <ListScreen

@@ -5,18 +5,20 @@ import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/fields/FormFields';
 import { Sheet } from '../../components/overlays/Sheet';
 
-export function RejectSheet({
-  onReject,
-  onClose,
-}: {
+interface RejectSheetProps {
+  isOpen: boolean;
   onReject: (reason: string) => void;
   onClose: () => void;
-}) {
+}
+
+/** Stays mounted while closed, so that a typed reason is kept. */
+export function RejectSheet({ isOpen, onReject, onClose }: RejectSheetProps) {
   const form = useForm({ resolver: zodResolver(rejectionSchema), defaultValues: { reason: '' } });
   const submitReason = form.handleSubmit(({ reason }) => {
     onClose();
     onReject(reason);
   });
+  if (!isOpen) return null;
   return (
     <Sheet
       title="Reject this draft"

@@ -16,11 +16,17 @@ import { buildRemoval } from './announcementWrites';
 interface WardAnnouncementCardProps {
   announcement: Local<Announcement>;
   badge?: BadgeProps | null;
+  onRemoved?: () => void;
   children?: ReactNode;
 }
 
 /** An announcement of the current ward. On a published one, editors get a menu. */
-export function WardAnnouncementCard({ announcement, badge, children }: WardAnnouncementCardProps) {
+export function WardAnnouncementCard({
+  announcement,
+  badge,
+  onRemoved,
+  children,
+}: WardAnnouncementCardProps) {
   const { ward, today, isEditor } = useWard();
   const navigation = useRootNavigation();
   const { openUrl } = useLinkActions();
@@ -68,7 +74,12 @@ export function WardAnnouncementCard({ announcement, badge, children }: WardAnno
               label: 'Remove',
               icon: 'trash-outline',
               isDestructive: true,
-              onPress: () => writer.submitWrite({ ...buildRemoval(announcement), record: announcement }),
+              onPress: () =>
+                writer.submitWrite({
+                  ...buildRemoval(announcement),
+                  record: announcement,
+                  onQueued: onRemoved,
+                }),
             },
           ]}
         />

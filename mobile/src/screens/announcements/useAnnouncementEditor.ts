@@ -1,18 +1,36 @@
 import {
   announcementContentSchema,
   type Announcement,
+  type AnnouncementContent,
 } from '@prelude/domain/announcements/announcementSchemas';
 import { addDays } from '@prelude/domain/time/calendarDate';
 import { toInstant } from '@prelude/domain/time/zonedTime';
+import type { Control } from 'react-hook-form';
+import type { z } from 'zod';
 import { useRecordForm } from '../../hooks/records/useRecordForm';
 import { useWard, type CurrentWard } from '../../hooks/useWard';
 import type { WriteCommand } from '../../stores/queuedWrite';
 
+export type AnnouncementControl = Control<
+  z.input<typeof announcementContentSchema>,
+  unknown,
+  AnnouncementContent
+>;
+
 const DEFAULT_START_TIME = '19:00';
+const BLANK_VALUES = {
+  title: '',
+  body: '',
+  endsAt: null,
+  location: '',
+  phone: null,
+  wholeWard: true,
+  groups: [],
+};
 
 function buildInitialValues({ ward, today, auxGroup }: CurrentWard, source: Announcement | undefined) {
   const startsAt = toInstant(addDays(today, 1), DEFAULT_START_TIME, ward.timeZone).toISOString();
-  const values = source ?? { title: '', startsAt, wholeWard: true, groups: [] };
+  const values = source ?? { ...BLANK_VALUES, startsAt };
   return auxGroup ? { ...values, wholeWard: false, groups: [auxGroup] } : values;
 }
 
@@ -41,6 +59,7 @@ export function useAnnouncementEditor(
 
   return {
     state,
+    saveDraft: () => saveThenSubmit([], 'Draft saved on the Lead tab'),
     saveAnnouncement: () => saveThenSubmit([], 'Announcement saved'),
     submitAnnouncement: () =>
       saveThenSubmit([{ action: 'submit', kind: 'announcement' }], 'Submitted for review'),
