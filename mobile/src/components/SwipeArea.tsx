@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { Animated, PanResponder, Platform, type ViewStyle } from 'react-native';
+import { Animated, PanResponder, Platform, View, type ViewStyle } from 'react-native';
 
 const START_DISTANCE = 12;
 const COMMIT_DISTANCE = 60;
@@ -18,6 +18,7 @@ interface SwipeAreaProps {
 
 export function SwipeArea({ onPrevious, onNext, children }: SwipeAreaProps) {
   const [offset] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
   const handlers = useRef({ onPrevious, onNext });
   useEffect(() => {
     handlers.current = { onPrevious, onNext };
@@ -28,16 +29,21 @@ export function SwipeArea({ onPrevious, onNext, children }: SwipeAreaProps) {
   const [panResponder] = useState(() => {
     const findHandler = (distanceX: number) =>
       distanceX > 0 ? handlers.current.onPrevious : handlers.current.onNext;
+    const endSwipe = () => {
+      offset.setValue(0);
+      setIsSwiping(false);
+    };
     return PanResponder.create({
       onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) =>
         Math.abs(dx) > START_DISTANCE && Math.abs(dx) > 2 * Math.abs(dy),
+      onPanResponderGrant: () => setIsSwiping(true),
       onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_event, { dx }) =>
         offset.setValue(dx * (findHandler(dx) ? FOLLOW_RATIO.available : FOLLOW_RATIO.blocked)),
-      onPanResponderTerminate: () => offset.setValue(0),
+      onPanResponderTerminate: endSwipe,
       onPanResponderRelease(_event, { dx }) {
         if (Math.abs(dx) > COMMIT_DISTANCE) findHandler(dx)?.();
-        offset.setValue(0);
+        endSwipe();
       },
     });
   });
@@ -47,7 +53,8 @@ export function SwipeArea({ onPrevious, onNext, children }: SwipeAreaProps) {
       {...panResponder.panHandlers}
       style={[BROWSER_STYLE, { transform: [{ translateX: offset }] }]}
     >
-      {children}
+      {/* A mouse drag would otherwise end in a click on the row where it began. */}
+      <View style={{ pointerEvents: isSwiping ? 'none' : 'auto' }}>{children}</View>
     </Animated.View>
   );
 }

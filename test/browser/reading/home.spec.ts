@@ -17,6 +17,21 @@ test('Acceptance check 9: Hymn link', async ({ stack, openDevice }) => {
   await expect.poll(listOpenedUrls).toEqual(['https://music.example/5']);
 });
 
+test('a mouse swipe that begins on a hymn does not open it', async ({ stack, openDevice }) => {
+  const team = await createReadingWard(stack, { hymnUrlPattern: 'https://music.example/{n}' });
+  await publishNewProgram(team, { date: team.today, items: [HYMN_ITEM] });
+  const page = await openDevice(team.member);
+  const listOpenedUrls = await recordOpenedUrls(page);
+  const { x, y } = (await getText(page, HYMN_ITEM.hymnTitle).boundingBox())!;
+
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + 120, y, { steps: 6 });
+  await page.mouse.up();
+
+  expect(await listOpenedUrls()).toEqual([]);
+});
+
 test('a hymn is plain text in a ward without a link pattern', async ({ stack, openDevice }) => {
   const team = await createReadingWard(stack, { hymnUrlPattern: null });
   await publishNewProgram(team, { date: team.today, items: [HYMN_ITEM] });
