@@ -1,5 +1,5 @@
 import { expect } from '@playwright/test';
-import { createWardTeam, requireSuccess } from '../../support/wardTeam';
+import { createWardTeam } from '../../support/wardTeam';
 import { test } from '../appTest';
 import { getButton, getField, getSheet, getText, openTab, signInByMail } from '../pageActions';
 import { answerDialog, createSoleAdminWard, expectHeading, expectHome, fetchFollows } from './wardActions';

@@ -3,6 +3,7 @@ import { describeAssignment, ROLES } from '@prelude/domain/access/roles';
 import { normalizeForSearch, searchByText } from '@prelude/domain/text/search';
 import { formatCount, joinDetails } from '@prelude/domain/text/wording';
 import { useMemo, useState } from 'react';
+import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/fields/TextField';
 import { IconButton } from '../../components/IconButton';
@@ -73,6 +74,7 @@ export function TeamScreen() {
             onPress={() => setOpenSheet(member)}
           />
         )}
+        endContent={team && <RemovedFollowers followers={team.removedFollowers} onChanged={refetch} />}
         onRefresh={refetch}
         emptyContent={
           team ? (
@@ -99,8 +101,8 @@ export function TeamScreen() {
               </MessageCard>
             )}
             <PendingInvites invites={team.invites} onChanged={refetch} />
-            <RemovedFollowers followers={team.removedFollowers} onChanged={refetch} />
             <SectionHeading title="Leaders and followers" />
+            <AppText variant="detail">Choose someone to change their role or make them an admin.</AppText>
             <SearchField label="Search by name or email" value={query} onChangeText={setQuery} />
           </>
         )}

@@ -26,8 +26,17 @@ function getCityName(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
-function listZones() {
-  return rawTimeZones.map(({ name, alternativeName, mainCities, countryName, group }) => {
+/** Every zone, starting with those in the country of `currentZone`. */
+function listZones(currentZone: string) {
+  const country = (
+    rawTimeZones.find(({ name }) => name === currentZone) ??
+    rawTimeZones.find(({ group }) => group.includes(currentZone))
+  )?.countryCode;
+  const sortedZones = [
+    ...rawTimeZones.filter(({ countryCode }) => countryCode === country),
+    ...rawTimeZones.filter(({ countryCode }) => countryCode !== country),
+  ];
+  return sortedZones.map(({ name, alternativeName, mainCities, countryName, group }) => {
     const extraPlaces = EXTRA_PLACES_BY_ZONE[name] ?? [];
     const places = [...new Set([getCityName(name), ...extraPlaces, ...mainCities, countryName])].join(', ');
     return {
@@ -40,8 +49,14 @@ function listZones() {
   });
 }
 
-function TimeZoneSheet({ onChoose, onClose }: { onChoose: (timeZone: string) => void; onClose: () => void }) {
-  const zones = useMemo(() => listZones(), []);
+interface TimeZoneSheetProps {
+  currentZone: string;
+  onChoose: (timeZone: string) => void;
+  onClose: () => void;
+}
+
+function TimeZoneSheet({ currentZone, onChoose, onClose }: TimeZoneSheetProps) {
+  const zones = useMemo(() => listZones(currentZone), [currentZone]);
   const [query, setQuery] = useState('');
   const matches = searchByText(zones, query);
 
@@ -85,7 +100,7 @@ export function TimeZoneField({ value, error, onChange }: TimeZoneFieldProps) {
   return (
     <>
       <PickerField label="Time zone" valueText={valueText} error={error} onPress={() => setIsOpen(true)} />
-      {isOpen && <TimeZoneSheet onChoose={onChange} onClose={() => setIsOpen(false)} />}
+      {isOpen && <TimeZoneSheet currentZone={value} onChoose={onChange} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { buildDefaultHymnUrlPattern, buildHymnUrl } from '@prelude/domain/hymns/
 import { WEEKDAY_NAMES } from '@prelude/domain/time/dateLabels';
 import { formatCoordinates } from '@prelude/domain/wards/coordinateText';
 import { wardSettingsSchema } from '@prelude/domain/wards/wardSchemas';
+import { useEffect } from 'react';
 import { Controller, useController, useWatch } from 'react-hook-form';
 import { Button, ButtonRow } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -46,7 +47,7 @@ function LocationCard({ form: { control, setValue } }: { form: WardForm }) {
             control={control}
             name="coordinates"
             label="Meetinghouse coordinates"
-            placeholder="40.4141, -111.7585"
+            hint="Latitude, then longitude, as a map app shows them."
             keyboardType="numbers-and-punctuation"
             autoCorrect={false}
           />
@@ -63,11 +64,16 @@ function LocationCard({ form: { control, setValue } }: { form: WardForm }) {
   );
 }
 
-function HymnLinkCard({ form: { control, setValue, trigger } }: { form: WardForm }) {
+function HymnLinkCard({ form: { control, getFieldState, setValue, trigger } }: { form: WardForm }) {
   const { api } = useAdapters();
   const { openUrl } = useLinkActions();
   const pattern = useWatch({ control, name: 'hymnUrlPattern' });
   const defaultPattern = buildDefaultHymnUrlPattern(api.baseUrl);
+
+  // Before its first submit the form does not revalidate, so an error from Test link would stay.
+  useEffect(() => {
+    if (getFieldState('hymnUrlPattern').invalid) void trigger('hymnUrlPattern');
+  }, [pattern, getFieldState, trigger]);
 
   function testLink(): void {
     void trigger('hymnUrlPattern');
@@ -114,7 +120,7 @@ export function WardFields({ form }: { form: WardForm }) {
           control={control}
           name="name"
           label="Ward name"
-          placeholder="Cedar Hollow Ward"
+          hint="As members know it, like Cedar Hollow Ward."
         />
         <Controller
           control={control}
