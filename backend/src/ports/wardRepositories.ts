@@ -29,6 +29,8 @@ export interface WardRepository {
   findAccess(tokenHash: string, wardId: string): Promise<SessionWardAccess | undefined>;
   /** Locks the row until the transaction ends, which serializes all writes to the ward. */
   lock(wardId: string): Promise<StoredWard | undefined>;
+  /** Waits for, and then blocks, the holders of `lock`, but not other holders of this one. */
+  lockShared(wardId: string): Promise<StoredWard | undefined>;
   listWithin(box: BoundingBox): Promise<StoredWard[]>;
   countCreatedBy(userId: string): Promise<number>;
   /** Returns false if `code` was ever issued before. */

@@ -13,6 +13,7 @@ function createWardRepository(tables: Tables): WardRepository {
   return {
     find: findWard,
     lock: findWard,
+    lockShared: findWard,
     findByCode: (code) => wards.find((row) => row.code === code),
     async findAccess(tokenHash, wardId) {
       const session = await sessions.find((row) => row.tokenHash === tokenHash);

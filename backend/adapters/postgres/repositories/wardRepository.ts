@@ -35,6 +35,7 @@ export function createWardRepository(db: NodePgDatabase): WardRepository {
       return takeFirst(accessQuery.execute({ tokenHash, wardId }));
     },
     lock: (wardId) => takeFirst(db.select().from(wards).where(eq(wards.id, wardId)).for('no key update')),
+    lockShared: (wardId) => takeFirst(db.select().from(wards).where(eq(wards.id, wardId)).for('share')),
     listWithin: ({ west, south, east, north }) =>
       db
         .select()

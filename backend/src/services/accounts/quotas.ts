@@ -46,7 +46,8 @@ export function createQuota(context: ServiceContext, name: keyof typeof QUOTAS, 
   const now = context.getNow();
   return {
     async assertAvailable({ rateEvents }) {
-      await rateEvents.lock(key);
+      // A whole chapel would queue on its address's lock. Without it, that limit can be passed by a few requests.
+      if (name !== 'codesPerIp') await rateEvents.lock(key);
       const eventCount = await rateEvents.countSince(key, subtractDuration(now, windowMs));
       if (eventCount >= limit) throw new RefusalError(429, 'rate_limited', message);
     },

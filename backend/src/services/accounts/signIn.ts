@@ -32,7 +32,6 @@ export async function sendSignInCode(
       expiresAt: addDuration(context.getNow(), CODE_LIFETIME_MS),
       failureCount: 0,
     });
-    // Last, because a whole chapel contends for this lock.
     await ipQuota.assertAvailable(repositories);
     await ipQuota.consume(repositories);
   });

@@ -32,7 +32,7 @@ export async function followWard(caller: Caller, request: FollowRequest): Promis
 
   return caller.database.runTransaction(async (repositories) => {
     await lockUser(repositories, caller.userId);
-    const ward = wardId ? await repositories.wards.lock(wardId) : undefined;
+    const ward = wardId ? await repositories.wards.lockShared(wardId) : undefined;
     const codeRequiredError = new RefusalError(
       403,
       'code_required',
