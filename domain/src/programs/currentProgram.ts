@@ -25,8 +25,8 @@ export function findCurrentProgram<Entry extends DatedProgram>(
 
 /**
  * The last viewed program, unless a current one exists and either:
- * - `lastView.wasCurrent`, since an earlier week may have been published after that view; or
- * - `lastView` is from before today, and its program is past or there is a program today.
+ * - the viewed one is past and was last viewed before today; or
+ * - it was shown only as the current one, and an earlier week has been published since.
  */
 export function selectLaunchProgram<Entry extends DatedProgram>(
   programs: readonly Entry[],
@@ -37,10 +37,9 @@ export function selectLaunchProgram<Entry extends DatedProgram>(
   const viewedProgram = programs.find((program) => program.id === lastView?.programId);
   if (!lastView || !viewedProgram) return currentProgram;
   if (!currentProgram) return viewedProgram;
-  if (lastView.wasCurrent) return currentProgram;
 
-  const wasViewedBeforeToday = getWardDate(lastView.viewedAt, timeZone) < today;
-  const isStale = wasViewedBeforeToday && (viewedProgram.date < today || currentProgram.date === today);
+  const isPast = viewedProgram.date < today;
+  const isStale = isPast ? getWardDate(lastView.viewedAt, timeZone) < today : lastView.wasCurrent;
   return isStale ? currentProgram : viewedProgram;
 }
 

@@ -88,7 +88,7 @@ test('today’s program replaces a later week that was shown before it was publi
   await expect(getText(page, 'Current speaker')).toBeVisible();
 });
 
-test('an app left open on a later week moves to the day’s program on meeting day', async ({
+test('an app left open moves to the next program once the viewed one is past', async ({
   stack,
   openDevice,
 }) => {
@@ -96,14 +96,12 @@ test('an app left open on a later week moves to the day’s program on meeting d
   await publishSpeaker(1, 'Current speaker');
   await publishSpeaker(8, 'Later speaker');
   const page = await openDevice(member);
-  await getButton(page, 'Next week').click();
-  await getText(page, 'Later speaker').waitFor();
+  await getText(page, 'Current speaker').waitFor();
 
-  await page.clock.setSystemTime(Date.now() + DAY_MS);
+  await page.clock.setSystemTime(Date.now() + 3 * DAY_MS);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 
-  await expect(getText(page, 'Current speaker')).toBeVisible();
-  await expect(getText(page, 'Today')).toBeVisible();
+  await expect(getText(page, 'Later speaker')).toBeVisible();
 });
 
 test('the last viewed program follows the account to a new device', async ({ stack, openDevice }) => {
