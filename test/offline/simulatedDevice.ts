@@ -20,6 +20,7 @@ export const NETWORK_MODES = ['online', 'offline', 'losingReplies'] as const;
 export class SimulatedDevice {
   readonly keychain = new Map<string, string>();
   readonly push = { register: vi.fn(), unregister: vi.fn(async () => {}), onReceive: vi.fn() };
+  readonly sharing = { deleteTemporaryFiles: vi.fn() };
   readonly reminders = { replaceSchedule: vi.fn(async () => {}), onReceive: vi.fn() };
   networkMode: (typeof NETWORK_MODES)[number] = 'online';
   services!: AppServices;
@@ -78,6 +79,7 @@ export class SimulatedDevice {
       links: { open: vi.fn(), getLaunchUrl: () => null, onIncoming: vi.fn() },
       push: this.push,
       reminders: this.reminders,
+      sharing: this.sharing,
       createId: randomUUID,
     };
     this.services = createAppServices(adapters as Adapters);

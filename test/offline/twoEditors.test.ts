@@ -18,7 +18,7 @@ import { NETWORK_MODES, type SimulatedDevice } from './simulatedDevice';
 
 const RUN_OPTIONS = {
   seed: Number(process.env.PROPERTY_SEED ?? 20270110),
-  numRuns: Number(process.env.PROPERTY_RUN_COUNT ?? 40),
+  numRuns: Number(process.env.PROPERTY_RUNS ?? 40),
 };
 const TEST_OPTIONS = { timeout: 600_000 };
 const STEP_DURATION_MS = 60_000;

@@ -38,6 +38,12 @@ describe.for([
     expect([...device.disk.entries.keys()]).toEqual(['prelude/preferences']);
   });
 
+  test('deletes exported files', async ({ device }) => {
+    await endSession(device.services, device.session);
+
+    expect(device.sharing.deleteTemporaryFiles).toHaveBeenCalledOnce();
+  });
+
   test('cancels the reminders and the push registration', async ({ device }) => {
     await endSession(device.services, device.session);
 

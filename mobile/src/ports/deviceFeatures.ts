@@ -17,6 +17,8 @@ export interface Sharing {
   /** Resolves to 'copied' where there is no share sheet and the text went to the clipboard. */
   shareText(text: string): Promise<'shared' | 'copied'>;
   saveJsonFile(fileName: string, json: string): Promise<void>;
+  /** Deletes the copies that saveJsonFile left inside the app. Absent where it leaves none. */
+  deleteTemporaryFiles?: () => void;
 }
 
 export interface Locator {

@@ -94,12 +94,20 @@ describe('sharing', () => {
     await sharing.saveJsonFile('ward.json', '{"name":"An earlier export"}');
     await sharing.saveJsonFile('ward.json', '{"name":"López"}');
 
-    const file = new File(Paths.cache, 'ward.json');
+    const file = new File(Paths.cache, 'exports', 'ward.json');
     expect(await file.text()).toBe('{"name":"López"}');
     expect(shareAsync).toHaveBeenLastCalledWith(file.uri, {
       mimeType: 'application/json',
       UTI: 'public.json',
     });
+  });
+
+  test('deleteTemporaryFiles removes a shared JSON file', async () => {
+    await sharing.saveJsonFile('ward.json', '{}');
+
+    sharing.deleteTemporaryFiles!();
+
+    expect(new File(Paths.cache, 'exports', 'ward.json').exists).toBe(false);
   });
 });
 

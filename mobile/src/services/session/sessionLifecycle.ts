@@ -67,7 +67,7 @@ export async function verifySignInCode(services: AppServices, request: VerifyReq
 
 /** Works offline: the device is erased at once, and the server is told when it can be reached. */
 export async function signOut(services: AppServices, session: Session): Promise<void> {
-  const { push, reminders, storage } = services.adapters;
+  const { push, reminders, sharing, storage } = services.adapters;
   // A failure is harmless: revoking the token also deletes the registration.
   push?.unregister(services.preferences.getState().deviceId).catch(() => undefined);
   await session.stores.close();
@@ -76,6 +76,7 @@ export async function signOut(services: AppServices, session: Session): Promise<
   services.state.setState({ session: null, expiredEmail: null });
   await reminders.replaceSchedule([]);
   void revokeDiscardedTokens(services);
+  sharing.deleteTemporaryFiles?.();
 }
 
 export async function deleteAccount(services: AppServices, session: Session): Promise<void> {
