@@ -3,7 +3,6 @@ import { listFilledOfficers, toProgramRow } from '@prelude/domain/programs/progr
 import type { WorkingItem, WorkingProgram } from '@prelude/domain/programs/programSchemas';
 import { joinDetails, splitNonEmptyLines } from '@prelude/domain/text/wording';
 import { formatDate } from '@prelude/domain/time/dateLabels';
-import { useKeepAwake } from 'expo-keep-awake';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { ListCard } from '../../components/Card';
@@ -17,6 +16,7 @@ import type { RootScreenProps } from '../../navigation/routes';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/tokens';
 import { MissingRecordScreen } from '../status/MissingRecordScreen';
+import { useScreenAwake } from './useScreenAwake';
 
 interface ConductingRowProps {
   label: string;
@@ -67,8 +67,7 @@ function renderItem(item: WorkingItem) {
 }
 
 function ConductingView({ program }: { program: WorkingProgram }) {
-  // A browser without the Wake Lock API would otherwise warn on leaving.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useScreenAwake();
   const content = useProgramDraft(program).values;
   const officers = listFilledOfficers(content);
   return (
