@@ -1,5 +1,4 @@
 const path = require('node:path');
-const { AndroidConfig, withAndroidManifest, withGradleProperties } = require('expo/config-plugins');
 
 const APP_ID = process.env.APP_ID || 'org.prelude.app';
 const FONT_NAMES = ['Inter-Regular', 'Inter-Medium', 'Inter-SemiBold', 'Lora-SemiBold'];
@@ -32,31 +31,6 @@ if (apiUrl && !/^(https:\/\/|http:\/\/(localhost|127\.0\.0\.1)(:|\/|$))/.test(ap
 /** Absolute, because the dev workspace loads this config too. */
 function resolveAsset(fileName) {
   return path.join(__dirname, 'assets', fileName);
-}
-
-/** AsyncStorage's default on Android is 6 MB, which an editor of many large wards could fill. */
-function withLargerStorage(config) {
-  const property = { type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '64' };
-  return withGradleProperties(config, (gradleConfig) => {
-    gradleConfig.modResults = [
-      ...gradleConfig.modResults.filter(({ key }) => key !== property.key),
-      property,
-    ];
-    return gradleConfig;
-  });
-}
-
-/** Otherwise Android's messaging library registers with Google at launch, before the user opts in to push. */
-function withoutPushAutoInit(config) {
-  return withAndroidManifest(config, (manifestConfig) => {
-    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
-    AndroidConfig.Manifest.addMetaDataItemToMainApplication(
-      application,
-      'firebase_messaging_auto_init_enabled',
-      'false',
-    );
-    return manifestConfig;
-  });
 }
 
 module.exports = {
@@ -131,7 +105,7 @@ module.exports = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     '@react-native-community/datetimepicker',
-    withLargerStorage,
-    withoutPushAutoInit,
+    require.resolve('./plugins/withLargerStorage'),
+    require.resolve('./plugins/withoutPushAutoInit'),
   ],
 };

@@ -45,4 +45,3 @@ export async function startServerProcess(settings: Record<string, string>) {
   await start();
   return { url, start, stop, getOutput: () => output, getProcessId: () => child.pid! };
 }
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;

@@ -6,7 +6,7 @@ import { createWardTeam, type WardTeam } from '../../support/wardTeam';
 import { createTableReader, type TableReader } from './tableReader';
 
 /** The server's time at the start of every test: Wednesday, 11:00 in the ward's zone. */
-export const START_TIME = new Date('2030-01-09T18:00:00Z');
+const START_TIME = new Date('2030-01-09T18:00:00Z');
 
 export type HttpClient = ReturnType<typeof createHttpClient>;
 

@@ -11,7 +11,7 @@ export interface FieldProps {
   error?: string | null;
 }
 
-export function FieldMessage({ hint, error }: Omit<FieldProps, 'label'>) {
+function FieldMessage({ hint, error }: Omit<FieldProps, 'label'>) {
   const message = error || hint;
   if (!message) return null;
   return (
