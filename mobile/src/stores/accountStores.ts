@@ -1,4 +1,3 @@
-import type { Account } from '@prelude/domain/accounts/accountSchemas';
 import type { Announcement } from '@prelude/domain/announcements/announcementSchemas';
 import type { NotificationChoices } from '@prelude/domain/notifications/deviceSchemas';
 import type { Program, WorkingProgram } from '@prelude/domain/programs/programSchemas';
@@ -9,7 +8,15 @@ import { createSerialRunner } from '../services/concurrency';
 import { createPersistentMap, type MapChanges } from './persistentMap';
 import type { QueuedWrite } from './queuedWrite';
 import { decodeEntry, encodeEntry } from './storageFormat';
-import type { Draft, EarlierPages, Notice, Snapshot, SyncStatus, WardView } from './storedValues';
+import type {
+  Draft,
+  EarlierPages,
+  Notice,
+  Snapshot,
+  StoredAccount,
+  SyncStatus,
+  WardView,
+} from './storedValues';
 
 const UNSENT_WORK_KEY = /\/(queue|drafts)\//;
 
@@ -67,7 +74,7 @@ export async function loadAccountStores(storage: DeviceStorage, userId: string) 
   return {
     status,
     // Keyed by user id.
-    account: openMap<Account>('account'),
+    account: openMap<StoredAccount>('account'),
     currentWardId: openMap<string>('currentWardId'),
     // Keyed by ward id.
     content: openMap<Snapshot<WardContent>>('content'),

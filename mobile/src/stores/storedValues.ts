@@ -1,6 +1,12 @@
+import type { Account } from '@prelude/domain/accounts/accountSchemas';
 import type { LastView } from '@prelude/domain/programs/currentProgram';
 import type { Program } from '@prelude/domain/programs/programSchemas';
 import type { RecordKind } from './queuedWrite';
+
+export interface StoredAccount extends Account {
+  /** A DELETE /me has had no answer. The next refresh that finds the account replaces this value. */
+  isDeletionUnconfirmed?: boolean;
+}
 
 /** A cached API response. */
 export interface Snapshot<Body> {

@@ -1,6 +1,6 @@
-import type { Account } from '@prelude/domain/accounts/accountSchemas';
 import type { Adapters } from '../../ports/adapters';
 import type { AccountStores } from '../../stores/accountStores';
+import type { StoredAccount } from '../../stores/storedValues';
 import {
   createCoalescingRunner,
   createSerialRunner,
@@ -40,7 +40,7 @@ export function createSession(options: SessionOptions): Session {
   };
 }
 
-export function getAccount({ stores, userId }: Session): Account {
+export function getAccount({ stores, userId }: Session): StoredAccount {
   const account = stores.account.get(userId);
   if (!account) throw new Error('The session was opened without a stored account');
   return account;

@@ -1,18 +1,22 @@
 import type { SessionGrant, VerifyRequest } from '@prelude/domain/accounts/accountSchemas';
 import { eraseAccountEntries, loadAccountStores } from '../../stores/accountStores';
-import { callApi } from '../api/callApi';
-import { sendRequest } from '../api/sendRequest';
+import { ApiRefusal, sendRequest } from '../api/sendRequest';
 import type { AppServices } from '../appServices';
 import { storeAccount } from '../sync/storeAccount';
 import { discardCredentials, revokeDiscardedTokens, updateCredentials } from './credentials';
 import { createSession, getAccount, type Session } from './session';
 
-/** After a 401 the stores stay on disk, so the queue resumes when the same account signs in again. */
+/**
+ * After a 401 the stores stay on disk, so the queue resumes when the same account signs in again.
+ * A 401 that follows an unconfirmed deletion confirms it, and erases the device instead.
+ */
 async function expireSession(services: AppServices, session: Session): Promise<void> {
   if (services.state.getState().session !== session) return;
+  if (getAccount(session).isDeletionUnconfirmed) return signOut(services, session);
   services.state.setState({ session: null, expiredEmail: getAccount(session).email });
   await session.stores.close();
   await updateCredentials(services, ({ token }) => (token === session.token ? { token: null } : {}));
+  await services.adapters.reminders.replaceSchedule([]);
 }
 
 async function openSession(services: AppServices, userId: string, token: string): Promise<Session> {
@@ -79,7 +83,21 @@ export async function signOut(services: AppServices, session: Session): Promise<
   sharing.deleteTemporaryFiles?.();
 }
 
+function setDeletionUnconfirmed(session: Session, isDeletionUnconfirmed: boolean): Promise<void> {
+  return session.stores.account.set(session.userId, { ...getAccount(session), isDeletionUnconfirmed });
+}
+
 export async function deleteAccount(services: AppServices, session: Session): Promise<void> {
-  await callApi(session, { method: 'DELETE', path: '/me' });
+  const isRetry = getAccount(session).isDeletionUnconfirmed ?? false;
+  await setDeletionUnconfirmed(session, true);
+  try {
+    // Not callApi: a 401 to a first attempt deleted nothing, so the flag is cleared before the session expires.
+    await sendRequest(session.api, { method: 'DELETE', path: '/me', token: session.token });
+  } catch (error) {
+    const isRefused = error instanceof ApiRefusal && error.status < 500;
+    await setDeletionUnconfirmed(session, isRetry || !isRefused);
+    if (isRefused && error.status === 401) await session.onExpired();
+    throw error;
+  }
   await signOut(services, session);
 }
