@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from 'vitest';
+import { describe, expect } from 'vitest';
 import { awaitDelivery } from '../../mobile/src/services/queue/awaitDelivery';
 import type { WriteCommand } from '../../mobile/src/stores/queuedWrite';
 import {
@@ -42,8 +42,10 @@ test.for(RECORD_CASES)(
     await adminDevice.runSync();
     await device.runSync();
 
-    expect(device.disk.dumpText()).toContain('Edited on Saturday');
-    expect(device.disk.dumpText()).not.toContain('Edited on Tuesday');
+    const cacheJson = JSON.stringify([device.getContent(team.ward.id), device.getWorkspace(team.ward.id)]);
+    expect(cacheJson).toContain('Edited on Saturday');
+    expect(device.listQueuedWrites()).toEqual([]);
+    expect(cacheJson).not.toContain('Edited on Tuesday');
     expect(device.listNoticeTitles()).toEqual([CONFLICT_TITLE]);
   },
 );
@@ -138,4 +140,23 @@ test('a queued Publish is refused if the revision that the editor saw has change
 
   expect(device.listQueuedWrites()).toMatchObject([{ refusal: { code: 'revision_changed' } }]);
   expect(await listThemes(team, 'published')).toEqual([program.theme]);
+});
+
+describe('a Publish of a changed revision, with a save queued after it', () => {
+  test.beforeEach(async ({ team, program, device }) => {
+    await saveAsAdmin(team, program, { theme: 'Unseen' });
+    shiftClock(DAY_MS);
+    await device.queueCommands(program, PUBLISH_COMMAND);
+    await device.queueCommands(program, buildProgramSave(program, { theme: 'Mine' }));
+    await device.runSync();
+  });
+
+  test('does not block the save', async ({ team }) => {
+    expect(await listThemes(team, 'working')).toEqual(['Mine']);
+  });
+
+  test('is cancelled with a notice', async ({ team, program, device }) => {
+    expect(await listThemes(team, 'published')).toEqual([program.theme]);
+    expect(device.listNoticeTitles()).toContain(CANCELLED_PUBLISH_TITLE);
+  });
 });

@@ -38,6 +38,14 @@ export type QueuedWrite = WriteCommand &
     refusal: Refusal | null;
   };
 
+export function replacesContent({ action }: WriteCommand): boolean {
+  return action === 'save' || action === 'delete';
+}
+
+export function isStatusChange({ action }: WriteCommand): boolean {
+  return ['publish', 'unpublish', 'submit', 'reject'].includes(action);
+}
+
 export function sortQueue(writeById: Record<string, QueuedWrite>): QueuedWrite[] {
   return Object.values(writeById).sort((left, right) => left.sequence - right.sequence);
 }

@@ -3,13 +3,20 @@ import type { AccountStores } from '../../stores/accountStores';
 import type { QueuedWrite } from '../../stores/queuedWrite';
 import type { Notice } from '../../stores/storedValues';
 
-function buildConflictNotice(write: QueuedWrite, outcome: WriteOutcome): Notice {
+interface WriteResult {
+  outcome: WriteOutcome;
+  isKeptAsDraft: boolean;
+  wasPublishCancelled: boolean;
+}
+
+function buildConflictNotice(write: QueuedWrite, { outcome, isKeptAsDraft }: WriteResult): Notice {
   const hasHistory = write.kind === 'program' && write.action === 'save';
   const sentences =
     outcome === 'superseded'
       ? [
           'A later change was kept instead of yours.',
           hasHistory && 'Your version is in History, where you can restore it.',
+          isKeptAsDraft && 'What you typed is still on this device. Edit it to save or discard your version.',
         ]
       : ['Your change was the latest, so it replaced theirs.', hasHistory && 'Their version is in History.'];
   return {
@@ -18,21 +25,29 @@ function buildConflictNotice(write: QueuedWrite, outcome: WriteOutcome): Notice 
   };
 }
 
-export async function updateConflictNotices(
-  { notices }: AccountStores,
-  write: QueuedWrite,
-  { outcome, wasPublishCancelled }: { outcome: WriteOutcome; wasPublishCancelled: boolean },
-): Promise<void> {
-  if (outcome !== 'applied') await notices.set(write.recordId, buildConflictNotice(write, outcome));
+/** It has its own key, or the conflict notice of a later save would replace it before it is read. */
+function getPublishNoticeKey({ recordId }: QueuedWrite): string {
+  return `${recordId}-publish`;
+}
 
-  // It has its own key, or the conflict notice of a later save would replace it before it is read.
-  const publishNoticeKey = `${write.recordId}-publish`;
+export function addCancelledPublishNotice({ notices }: AccountStores, write: QueuedWrite): Promise<void> {
+  return notices.set(getPublishNoticeKey(write), {
+    title: 'Your version was not published',
+    message: `${write.label}: Open it, and publish the version that you want.`,
+  });
+}
+
+export async function updateConflictNotices(
+  stores: AccountStores,
+  write: QueuedWrite,
+  result: WriteResult,
+): Promise<void> {
+  const { outcome, wasPublishCancelled } = result;
+  if (outcome !== 'applied') await stores.notices.set(write.recordId, buildConflictNotice(write, result));
+
   if (wasPublishCancelled) {
-    await notices.set(publishNoticeKey, {
-      title: 'Your version was not published',
-      message: `${write.label}: Open it, and publish the version that you want.`,
-    });
+    await addCancelledPublishNotice(stores, write);
   } else if (write.action === 'publish' && outcome !== 'superseded') {
-    await notices.set(publishNoticeKey, undefined);
+    await stores.notices.set(getPublishNoticeKey(write), undefined);
   }
 }

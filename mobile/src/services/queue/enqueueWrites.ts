@@ -1,5 +1,12 @@
 import type { MapChanges } from '../../stores/persistentMap';
-import { sortQueue, type QueuedWrite, type WriteCommand, type WriteSubject } from '../../stores/queuedWrite';
+import {
+  isStatusChange,
+  replacesContent,
+  sortQueue,
+  type QueuedWrite,
+  type WriteCommand,
+  type WriteSubject,
+} from '../../stores/queuedWrite';
 import { DisplayableError } from '../errors';
 import type { Session } from '../session/session';
 
@@ -13,11 +20,16 @@ export function listRecordWrites({ stores }: Session, recordId: string): QueuedW
  */
 function unparkWrites(recordWrites: QueuedWrite[], commands: WriteCommand[]): MapChanges<QueuedWrite> {
   if (!recordWrites.some((write) => write.refusal)) return {};
-  const replacesContent = commands.some(({ action }) => action === 'save' || action === 'delete');
-  const isRetried = (write: QueuedWrite) => write.action === 'save' && !replacesContent;
+  const isRetried = (write: QueuedWrite) => write.action === 'save' && !commands.some(replacesContent);
   return Object.fromEntries(
     recordWrites.map((write) => [write.writeId, isRetried(write) ? { ...write, refusal: null } : undefined]),
   );
+}
+
+/** A delete cancels its record's unsent status changes: a Publish would notify members of a removed record. */
+function cancelStatusChanges(recordWrites: QueuedWrite[], commands: WriteCommand[]): MapChanges<QueuedWrite> {
+  if (!commands.some(({ action }) => action === 'delete')) return {};
+  return Object.fromEntries(recordWrites.filter(isStatusChange).map(({ writeId }) => [writeId, undefined]));
 }
 
 /** Resolves once all of `commands` are on disk. */
@@ -44,8 +56,13 @@ export function enqueueWrites(
     }));
 
     const additions = Object.fromEntries(writes.map((write) => [write.writeId, write]));
+    const recordWrites = listRecordWrites(session, subject.recordId);
     await queue
-      .commit({ ...additions, ...unparkWrites(listRecordWrites(session, subject.recordId), commands) })
+      .commit({
+        ...additions,
+        ...unparkWrites(recordWrites, commands),
+        ...cancelStatusChanges(recordWrites, commands),
+      })
       .catch((cause: unknown) => {
         throw new DisplayableError(
           'This couldn’t be saved on this device. Free some storage, then try again.',

@@ -5,8 +5,9 @@ import { callApi } from '../api/callApi';
 import { ApiRefusal } from '../api/sendRequest';
 import type { Session } from '../session/session';
 import { cacheReply } from './cacheReply';
-import { updateConflictNotices } from './conflictNotice';
+import { addCancelledPublishNotice, updateConflictNotices } from './conflictNotice';
 import { listRecordWrites } from './enqueueWrites';
+import { keepSupersededContent, rebaseDraft } from './recordDrafts';
 import { buildWriteRequest } from './writeRequest';
 
 /** The oldest write whose record is not parked. */
@@ -14,6 +15,10 @@ export function findSendableWrite({ stores }: Session): QueuedWrite | undefined 
   const writes = sortQueue(stores.queue.getState());
   const parkedRecordIds = new Set(writes.filter((write) => write.refusal).map((write) => write.recordId));
   return writes.find((write) => !parkedRecordIds.has(write.recordId));
+}
+
+function listLaterWrites(session: Session, write: QueuedWrite): QueuedWrite[] {
+  return listRecordWrites(session, write.recordId).filter(({ sequence }) => sequence > write.sequence);
 }
 
 /** `write` is removed last. After a kill at any earlier step it is sent again, and gets the same reply. */
@@ -25,17 +30,19 @@ async function acknowledgeWrite(
   const { stores } = session;
   const isSuperseded = outcome === 'superseded';
   const savedRevision = write.action === 'save' && !isSuperseded ? record.revision : undefined;
-  if (savedRevision !== undefined) session.savedRevisions.set(write.recordId, savedRevision);
-
   session.acknowledgedWriteCount += 1;
+  if (savedRevision !== undefined) {
+    session.savedRevisions.set(write.recordId, savedRevision);
+    await rebaseDraft(stores, write, savedRevision);
+  }
   if (!(isSuperseded && write.action === 'delete')) await cacheReply(stores, write, record);
 
-  const laterWrites = listRecordWrites(session, write.recordId).filter(
-    ({ sequence }) => sequence > write.sequence,
-  );
+  const laterWrites = listLaterWrites(session, write);
+  const isKeptAsDraft = isSuperseded && (await keepSupersededContent(stores, write, laterWrites));
   const cancelledPublish = isSuperseded && laterWrites[0]?.action === 'publish' ? laterWrites[0] : undefined;
   await updateConflictNotices(stores, write, {
     outcome,
+    isKeptAsDraft,
     wasPublishCancelled: cancelledPublish !== undefined,
   });
 
@@ -54,16 +61,25 @@ function isPermanentRefusal(error: unknown): error is ApiRefusal {
   return error instanceof ApiRefusal && ![401, 408, 429].includes(error.status) && error.status < 500;
 }
 
-async function parkWrite(
-  { stores: { queue } }: Session,
+/** Parks `write`, or drops it if there is nothing for the user to fix. */
+async function handleRefusal(
+  session: Session,
   write: QueuedWrite,
   { code, message }: ApiRefusal,
 ): Promise<void> {
+  const { queue } = session.stores;
   // Unfollowing the ward discards a write even while its request is in flight.
   if (!queue.get(write.writeId)) return;
   const isAlreadyAbsent = write.action === 'delete' && code === 'not_found';
+  // Parking this Publish would block the later save, and no retry of it can succeed.
+  const isObsoletePublish =
+    write.action === 'publish' &&
+    code === 'revision_changed' &&
+    listLaterWrites(session, write).some(({ action }) => action === 'save');
+  if (isObsoletePublish) await addCancelledPublishNotice(session.stores, write);
   await queue.commit({
-    [write.writeId]: isAlreadyAbsent ? undefined : { ...write, refusal: { code, message } },
+    [write.writeId]:
+      isAlreadyAbsent || isObsoletePublish ? undefined : { ...write, refusal: { code, message } },
   });
 }
 
@@ -73,7 +89,7 @@ async function sendWrite(session: Session, write: QueuedWrite): Promise<void> {
     await session.runQueueChange(() => acknowledgeWrite(session, write, reply));
   } catch (error) {
     if (!isPermanentRefusal(error)) throw error;
-    await session.runQueueChange(() => parkWrite(session, write, error));
+    await session.runQueueChange(() => handleRefusal(session, write, error));
   }
 }
 

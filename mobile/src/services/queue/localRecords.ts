@@ -1,5 +1,5 @@
 import type { RecordHeader } from '@prelude/domain/writes/writeSchemas';
-import type { QueuedWrite } from '../../stores/queuedWrite';
+import { isStatusChange, type QueuedWrite } from '../../stores/queuedWrite';
 
 export type PendingState = 'waiting' | 'refused';
 
@@ -40,4 +40,17 @@ export function applyQueuedWrites<Entry extends RecordHeader>(
     else if (recordById.has(recordId)) mergeRecord(recordId, { pending });
   }
   return [...recordById.values()];
+}
+
+/** The record as its queued Publish will publish it, without later saves. Undefined if no Publish is waiting. */
+export function findQueuedPublication<Entry extends RecordHeader>(
+  records: readonly Entry[],
+  writes: readonly QueuedWrite[],
+  recordId: string,
+): Entry | undefined {
+  const recordWrites = writes.filter((write) => write.recordId === recordId);
+  const statusChange = recordWrites.filter(isStatusChange).at(-1);
+  if (statusChange?.action !== 'publish' || recordWrites.some((write) => write.refusal)) return undefined;
+  const earlierWrites = recordWrites.filter(({ sequence }) => sequence < statusChange.sequence);
+  return applyQueuedWrites(records, earlierWrites).find(({ id }) => id === recordId);
 }
