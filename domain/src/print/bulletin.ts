@@ -86,6 +86,8 @@ export function buildBulletin(source: BulletinSource): Bulletin {
     ...toProgramRow(addHymnNumberToTitle(item)),
     privateLines: isConductorCopy ? splitNonEmptyLines(item.privateNote ?? '') : [],
   }));
+  // An untitled `noMeeting` program already has this text as its title.
+  const timeText = program.noMeeting ? program.title && 'No ward meeting' : formatTime(program.time);
   return {
     marks: [
       ...(isDraft ? ['Draft'] : []),
@@ -93,7 +95,7 @@ export function buildBulletin(source: BulletinSource): Bulletin {
     ],
     wardName: ward.name,
     title: getProgramTitle(program),
-    schedule: joinDetails([formatDate(program.date, 'full'), !program.noMeeting && formatTime(program.time)]),
+    schedule: joinDetails([formatDate(program.date, 'full'), timeText]),
     theme: program.theme,
     streamUrl: program.streamUrl,
     officers: listFilledOfficers(program),

@@ -21,20 +21,32 @@ export function applyTemplate(
   };
 }
 
-/** The theme belongs to one meeting and is dropped; the stream link is usually permanent and is kept. */
+/** A ward's template holds an earlier meeting's hymns and text, so they are marked "From last time". */
+export function applyWardTemplate(
+  template: Omit<TemplateContent, 'name'>,
+  schedule: Schedule,
+  createId: () => string,
+): ProgramContent {
+  const program = applyTemplate(template, schedule, createId);
+  return {
+    ...program,
+    items: program.items.map((item) => ({
+      ...item,
+      carriedOver: item.text !== '' || item.hymnNumber !== null || item.hymnTitle !== null,
+    })),
+  };
+}
+
+/** A meeting's title and theme belong to it alone and are dropped; the stream link is usually permanent and is kept. */
 export function copyProgram(
   source: ProgramContent,
   schedule: Schedule,
   createId: () => string,
 ): ProgramContent {
-  const copy = applyTemplate(source, schedule, createId);
   return {
-    ...copy,
+    ...applyWardTemplate(source, schedule, createId),
+    title: source.noMeeting ? source.title : '',
     streamUrl: source.streamUrl,
-    items: copy.items.map((item) => ({
-      ...item,
-      carriedOver: item.text !== '' || item.hymnNumber !== null || item.hymnTitle !== null,
-    })),
   };
 }
 

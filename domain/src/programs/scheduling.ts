@@ -21,12 +21,12 @@ export function findNextFreeMeetingDate(
   return date;
 }
 
-/** `programs` must be sorted by date. */
-export function findLatestProgramBefore<Entry extends ScheduledProgram>(
+/** Skips `noMeeting` programs. `programs` must be sorted by date. */
+export function findLatestMeetingBefore<Entry extends Pick<WorkingProgram, 'date' | 'noMeeting'>>(
   programs: readonly Entry[],
   date: string,
 ): Entry | undefined {
-  return programs.filter((program) => program.date < date).at(-1);
+  return programs.filter((program) => program.date < date && !program.noMeeting).at(-1);
 }
 
 /** The earliest meeting from `today` on that has unpublished work, or no program at all. */

@@ -13,6 +13,10 @@ export function normalizeForSearch(text: string): string {
     .trim();
 }
 
+function matchesWordStarts(searchText: string, words: readonly string[]): boolean {
+  return words.every((word) => ` ${searchText}`.includes(` ${word}`));
+}
+
 /**
  * Returns the `candidates` whose `searchText` contains every word of `query`, best match first.
  * `searchText` must come from normalizeForSearch. Equal matches keep their input order.
@@ -28,7 +32,7 @@ export function searchByText<Candidate extends { searchText: string }>(
     if (searchText === phrase) return 0;
     if (searchText.startsWith(phrase)) return 1;
     if (searchText.includes(` ${phrase}`)) return 2;
-    return words.every((word) => ` ${searchText}`.includes(` ${word}`)) ? 3 : 4;
+    return matchesWordStarts(searchText, words) ? 3 : 4;
   }
 
   return candidates
@@ -36,4 +40,22 @@ export function searchByText<Candidate extends { searchText: string }>(
     .map((candidate) => ({ candidate, rank: rankMatch(candidate.searchText) }))
     .sort((left, right) => left.rank - right.rank)
     .map(({ candidate }) => candidate);
+}
+
+/**
+ * Splits the result of searchByText by whether every word of `query` starts a word of the candidate.
+ * A `query` of only punctuation matches nothing.
+ */
+export function partitionMatches<Candidate extends { searchText: string }>(
+  candidates: readonly Candidate[],
+  query: string,
+): { wordStartMatches: Candidate[]; midWordMatches: Candidate[] } {
+  const phrase = normalizeForSearch(query);
+  const words = phrase.split(' ');
+  const isOnlyPunctuation = phrase === '' && query.trim() !== '';
+  const matches = isOnlyPunctuation ? [] : searchByText(candidates, query);
+  return {
+    wordStartMatches: matches.filter(({ searchText }) => matchesWordStarts(searchText, words)),
+    midWordMatches: matches.filter(({ searchText }) => !matchesWordStarts(searchText, words)),
+  };
 }

@@ -69,6 +69,17 @@ test('the plain text has every filled slot, with each hymn number beside its hym
   ]);
 });
 
+test.each(['', 'Stake conference'])(
+  'a noMeeting program titled "%s" says "No ward meeting" once',
+  (title) => {
+    const program = { ...PROGRAM, title, noMeeting: true };
+
+    const text = renderBulletinText(buildBulletin({ ...SOURCE, program }));
+
+    expect(text.match(/No ward meeting/g)).toHaveLength(1);
+  },
+);
+
 test('performers and accompanists are printed', () => {
   expect(renderHtml()).toMatch(/Ward choir.*Accompanied by Ruth Kim/s);
 });

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { BUILT_IN_TEMPLATES, suggestTemplate } from '../../src/programs/builtInTemplates';
-import { applyTemplate, copyProgram, createTemplate } from '../../src/programs/copyProgram';
+import {
+  applyTemplate,
+  applyWardTemplate,
+  copyProgram,
+  createTemplate,
+} from '../../src/programs/copyProgram';
 import { createBlankProgram, createItem, toPublicContent } from '../../src/programs/programContent';
 import { programContentSchema, type ProgramContent } from '../../src/programs/programSchemas';
 
@@ -50,12 +55,28 @@ describe('copyProgram', () => {
     expect(copy).toMatchObject({ ...SCHEDULE, streamUrl: SOURCE.streamUrl, theme: '' });
   });
 
+  it('drops the title of a meeting', () => {
+    expect(copyProgram({ ...SOURCE, title: 'Ward conference' }, SCHEDULE, randomUUID).title).toBe('');
+  });
+
+  it('keeps the title of a Sunday without a ward meeting', () => {
+    const source = { ...SOURCE, title: 'Stake conference', noMeeting: true };
+    expect(copyProgram(source, SCHEDULE, randomUUID).title).toBe('Stake conference');
+  });
+
   it('marks only the items that bring a hymn or text', () => {
     expect(copy.items.map(({ carriedOver }) => carriedOver)).toEqual([true, false, true, false, true]);
   });
 
   it('gives every item a new id', () => {
     expect(new Set([...SOURCE.items, ...copy.items].map(({ id }) => id)).size).toBe(10);
+  });
+});
+
+describe('applyWardTemplate', () => {
+  it('marks only the items that bring a hymn or text', () => {
+    const { items } = applyWardTemplate(template, SCHEDULE, randomUUID);
+    expect(items.map(({ carriedOver }) => carriedOver)).toEqual([true, false, true, false, true]);
   });
 });
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { WorkingProgram } from '../../src/programs/programSchemas';
 import {
-  findLatestProgramBefore,
+  findLatestMeetingBefore,
   findNextFreeMeetingDate,
   findNextToPrepare,
 } from '../../src/programs/scheduling';
@@ -9,7 +9,14 @@ import {
 const FRIDAY = '2027-01-08';
 
 function buildProgram(date: string, fields: Partial<WorkingProgram> = {}) {
-  return { date, publishedDate: date, status: 'published' as const, hasUnpublishedChanges: false, ...fields };
+  return {
+    date,
+    publishedDate: date,
+    status: 'published' as const,
+    hasUnpublishedChanges: false,
+    noMeeting: false,
+    ...fields,
+  };
 }
 
 describe('findNextFreeMeetingDate', () => {
@@ -31,10 +38,15 @@ describe('findNextFreeMeetingDate', () => {
   });
 });
 
-describe('findLatestProgramBefore', () => {
+describe('findLatestMeetingBefore', () => {
   it('ignores programs after the new date', () => {
     const programs = ['2027-01-03', '2027-01-10', '2027-01-24'].map((date) => buildProgram(date));
-    expect(findLatestProgramBefore(programs, '2027-01-17')?.date).toBe('2027-01-10');
+    expect(findLatestMeetingBefore(programs, '2027-01-17')?.date).toBe('2027-01-10');
+  });
+
+  it('skips a Sunday without a ward meeting', () => {
+    const programs = [buildProgram('2027-01-03'), buildProgram('2027-01-10', { noMeeting: true })];
+    expect(findLatestMeetingBefore(programs, '2027-01-17')?.date).toBe('2027-01-03');
   });
 });
 

@@ -42,6 +42,19 @@ test('the person picker lists a group, with who spoke longest ago first', async 
   ]);
 });
 
+test('Enter takes the typed name, not a person whose name contains it mid-word', async ({
+  team,
+  openEditor,
+}) => {
+  await savePerson(team, 'Jordan Christensen');
+  const page = await openEditor(await saveProgram(team, { items: [{ type: 'speaker' }] }));
+  await getButton(page, /^Speaker/).click();
+
+  await pickValue(page, 'Dan Christensen');
+
+  await expect(getButton(page, 'Speaker, Dan Christensen')).toBeVisible();
+});
+
 test('a typed name can be added to the ward list from the picker', async ({ team, openEditor }) => {
   const page = await openEditor(await saveProgram(team, { items: [{ type: 'speaker' }] }));
   await getButton(page, /^Speaker/).click();

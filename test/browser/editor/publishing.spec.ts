@@ -42,6 +42,24 @@ test('History restores an earlier version', async ({ team, openEditor }) => {
   await expect(getButton(page, 'Speaker, Ruth Kim')).toBeVisible();
 });
 
+test('History shows a version’s private lines', async ({ team, openEditor }) => {
+  const items = [{ type: 'business', privateNote: PRIVATE_LINES.join('\n') }];
+  const page = await openEditor(await saveProgram(team, { items }));
+
+  await chooseMenuAction(page, 'History');
+  await getButton(page, /Current$/).click();
+
+  await expect(getSheet(page)).toContainText(/ward clerk.*Primary president/s);
+});
+
+test('Publish warns that a "No ward meeting" program still lists items', async ({ team, openEditor }) => {
+  const page = await openEditor(await saveProgram(team, { noMeeting: true }));
+
+  await getButton(page, 'Publish').click();
+
+  await expect(getSheet(page)).toContainText('still lists a meeting’s items');
+});
+
 test('ward business opens on its private lines, which never reach a member', async ({ team, openEditor }) => {
   const page = await openEditor(await saveProgram(team, { items: [{ type: 'business' }] }));
 

@@ -29,7 +29,7 @@ test('a program saved as a template starts a new one without people or private n
   await getButton(page, 'Youth Sunday').click();
   await getField(page, 'Search, or type any name').press('Escape');
 
-  await expect(getItemRows(page)).toHaveText([/The Spirit of God$/, /Choose a person$/]);
+  await expect(getItemRows(page)).toHaveText([/The Spirit of God.*From last time$/, /Choose a person$/]);
   expect(JSON.stringify(await fetchTemplates(team))).not.toMatch(/Ruth Kim|step stool/);
 });
 
@@ -47,6 +47,20 @@ test('a ward’s version of a built-in template is renamed and edited', async ({
   await expect(getButton(page, 'Primary with choir, 9 items')).toBeVisible();
   const [template] = await fetchTemplates(team);
   expect(template.items[6].type).toBe('musicalNumber');
+});
+
+test('unsaved changes to a template can be discarded', async ({ team, openDevice }) => {
+  await requireSuccess(
+    team.editor.put(`/templates/${randomUUID()}`, { wardId: team.ward.id, name: 'Youth Sunday', items: [] }),
+  );
+  const page = await openDevice(team.editor, { path: '/lead/templates' });
+  await getButton(page, /^Youth Sunday/).click();
+  await getField(page, 'Template name').fill('Renamed');
+
+  await getButton(page, 'Discard unsaved changes').click();
+  await getButton(page, 'Discard').click();
+
+  await expect(getField(page, 'Template name')).toHaveValue('Youth Sunday');
 });
 
 test('a template is deleted after a confirmation', async ({ team, openDevice }) => {

@@ -38,6 +38,17 @@ test('a Publish made offline waits through a relaunch, and is sent on reconnect'
   ]);
 });
 
+test('Home prints the content of a Publish that is waiting to send', async ({ stack, openDevice }) => {
+  const { editor, publishSpeaker } = await createReadingWard(stack);
+  await publishSpeaker(0, 'Sione Fakalelu');
+  const page = await disconnectEditor(await openDevice(editor));
+  await publishPresidingName(page, 'Bishop Reyes');
+
+  await getButton(page, 'Print or share').click();
+
+  await expect(page.getByTitle('Print preview').contentFrame().locator('body')).toContainText('Bishop Reyes');
+});
+
 test('an offline edit that loses to a later one shows "Updated by another editor"', async ({
   stack,
   openDevice,

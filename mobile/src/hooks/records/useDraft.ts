@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useStore } from 'zustand';
+import { isDraftOutdated } from '../../services/queue/recordDrafts';
 import type { RecordKind } from '../../stores/queuedWrite';
 import type { Draft } from '../../stores/storedValues';
 import { useSession } from '../useSession';
@@ -14,7 +15,8 @@ interface DraftOptions<Values> {
 
 /** Unsaved input, kept on the device. While it exists, a refresh of the saved record does not affect it. */
 export function useDraft<Values>({ key, kind, savedValues, savedRevision }: DraftOptions<Values>) {
-  const { drafts } = useSession().stores;
+  const session = useSession();
+  const { drafts } = session.stores;
   const { wardId } = useWard();
   const draft = useStore(drafts, (draftByKey) => draftByKey[key]) as Draft<Values> | undefined;
   const initialDraft: Draft<Values> = { wardId, kind, baseRevision: savedRevision, values: savedValues };
@@ -30,6 +32,7 @@ export function useDraft<Values>({ key, kind, savedValues, savedRevision }: Draf
     values,
     baseRevision,
     isUnsaved: draft !== undefined,
+    isOutdated: draft !== undefined && isDraftOutdated(session, draft, { id: key, revision: savedRevision }),
     update: (computeValues: (values: Values) => Values) => {
       const currentDraft = (drafts.get(key) as Draft<Values> | undefined) ?? latestInitialDraft.current;
       void drafts.set(key, { ...currentDraft, values: computeValues(currentDraft.values) });

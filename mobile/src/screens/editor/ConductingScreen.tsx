@@ -68,7 +68,8 @@ function renderItem(item: WorkingItem) {
 
 function ConductingView({ program }: { program: WorkingProgram }) {
   useScreenAwake();
-  const content = useProgramDraft(program).values;
+  const draft = useProgramDraft(program);
+  const content = draft.isOutdated ? program : draft.values;
   const officers = listFilledOfficers(content);
   return (
     <ScrollScreen

@@ -81,13 +81,15 @@ function ProgramEditor({
         <ItemList {...editorProps}>
           <ConnectionBanners />
           <NoticeBanners recordId={program.id} />
-          {editor.isBehindServer && program.updatedBy !== userId && (
+          {editor.isOutdated && (
             <Banner
               tone="warning"
               icon="information-circle-outline"
-              title="Updated by another editor"
-              message="Your unsaved changes are kept. Saving replaces their version, which stays in History."
-            />
+              title={program.updatedBy === userId ? 'Updated on another device' : 'Updated by another editor'}
+              message="Your unsaved changes here are to an older version. Saving replaces the newer one, which stays in History."
+            >
+              <Button label="Use the newer version" onPress={() => void editor.discardChanges()} />
+            </Banner>
           )}
           <DetailsCard {...editorProps} programId={program.id} />
         </ItemList>

@@ -19,6 +19,7 @@ import { useGoBack } from '../../navigation/useGoBack';
 import { MissingRecordScreen } from '../status/MissingRecordScreen';
 import { RefusalBanner } from '../status/RefusalBanner';
 import { MemberPreview } from './MemberPreview';
+import { PrivateNotesCard } from './PrivateNotesCard';
 import { getProgramLabel } from './programLabels';
 import { useRevisions } from './useRevisions';
 
@@ -88,6 +89,7 @@ function ProgramHistory({ program }: { program: WorkingProgram }) {
           footer={<Button label="Restore" variant="primary" onPress={() => restoreRevision(selected)} />}
         >
           <MemberPreview content={selected.content} currentWard={currentWard} />
+          <PrivateNotesCard items={selected.content.items} />
         </Sheet>
       )}
     </ScrollScreen>

@@ -5,11 +5,11 @@ import {
   type WorkingProgram,
 } from '@prelude/domain/programs/programSchemas';
 import { useState } from 'react';
-import { confirmAction } from '../../components/overlays/confirmAction';
 import { useProgramDraft } from '../../hooks/records/useProgramDraft';
 import { useRecordWriter, type RecordWrite } from '../../hooks/records/useRecordWriter';
 import { useGoBack } from '../../navigation/useGoBack';
 import type { WriteCommand } from '../../stores/queuedWrite';
+import { confirmDiscard } from './confirmDiscard';
 import { getProgramLabel } from './programLabels';
 import { buildPublishConfirmation } from './publishConfirmation';
 import { describeFirstIssue } from './validationMessages';
@@ -87,19 +87,13 @@ export function useProgramEditor(program: WorkingProgram) {
   }
 
   async function discardChanges(): Promise<void> {
-    const confirmation = {
-      title: 'Discard your changes?',
-      message: 'The program goes back to how it was last saved.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    };
-    if (await confirmAction(confirmation)) draft.discard();
+    if (await confirmDiscard('program')) draft.discard();
   }
 
   return {
     content,
     isUnsaved: draft.isUnsaved,
-    isBehindServer: draft.baseRevision < program.revision,
+    isOutdated: draft.isOutdated,
     isBusy,
     error: validationError ?? error,
     updateContent,

@@ -1,10 +1,10 @@
 import { dateSchema } from '@prelude/domain/fields/fieldSchemas';
 import { BUILT_IN_TEMPLATES, suggestTemplate } from '@prelude/domain/programs/builtInTemplates';
-import { applyTemplate, copyProgram } from '@prelude/domain/programs/copyProgram';
+import { applyTemplate, applyWardTemplate, copyProgram } from '@prelude/domain/programs/copyProgram';
 import { createBlankProgram, getProgramTitle } from '@prelude/domain/programs/programContent';
 import type { ProgramContent, TemplateContent } from '@prelude/domain/programs/programSchemas';
 import {
-  findLatestProgramBefore,
+  findLatestMeetingBefore,
   findNextFreeMeetingDate,
   findProgramOnDate,
 } from '@prelude/domain/programs/scheduling';
@@ -39,9 +39,9 @@ export function NewProgramSheet({ onClose }: { onClose: () => void }) {
   const schedule = { date, time: ward.meetingTime };
   const dateError = dateSchema.safeParse(date).error?.issues[0]?.message;
   const existingProgram = findProgramOnDate(programs, date);
-  const latestProgram = findLatestProgramBefore(programs, date);
+  const latestProgram = findLatestMeetingBefore(programs, date);
   const suggestedTemplate = suggestTemplate(date);
-  const otherTemplates = [...wardTemplates, ...Object.values(BUILT_IN_TEMPLATES)].filter(
+  const otherBuiltInTemplates = Object.values(BUILT_IN_TEMPLATES).filter(
     (template) => template !== suggestedTemplate,
   );
 
@@ -106,9 +106,17 @@ export function NewProgramSheet({ onClose }: { onClose: () => void }) {
               onPress={() => setIsChoosingSource(true)}
             />
           )}
-          {otherTemplates.map((template, index) => (
+          {wardTemplates.map((template) => (
             <ListRow
-              key={index}
+              key={template.id}
+              icon="documents-outline"
+              title={template.name}
+              onPress={() => createProgram(applyWardTemplate(template, schedule, createId))}
+            />
+          ))}
+          {otherBuiltInTemplates.map((template) => (
+            <ListRow
+              key={template.name}
               icon="documents-outline"
               title={template.name}
               onPress={() => createFromTemplate(template)}

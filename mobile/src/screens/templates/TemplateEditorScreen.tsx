@@ -11,12 +11,14 @@ import { TextField } from '../../components/fields/TextField';
 import { IconButton } from '../../components/IconButton';
 import { ScreenFrame } from '../../components/layouts/ScreenFrame';
 import { ScreenHeader } from '../../components/layouts/ScreenHeader';
+import { Row } from '../../components/Stack';
 import { useDraft } from '../../hooks/records/useDraft';
 import { useTemplates } from '../../hooks/records/useLists';
 import { useRecordWriter } from '../../hooks/records/useRecordWriter';
 import { useWard } from '../../hooks/useWard';
 import type { RootScreenProps } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/useGoBack';
+import { confirmDiscard } from '../editor/confirmDiscard';
 import { ItemList } from '../editor/items/ItemList';
 import { ItemSheets } from '../editor/items/ItemSheets';
 import type { ContentEditorProps, ItemSheetState } from '../editor/items/itemSheetState';
@@ -67,6 +69,10 @@ function TemplateEditor({ template }: { template: Template }) {
       });
   }
 
+  async function discardChanges(): Promise<void> {
+    if (await confirmDiscard('template')) draft.discard();
+  }
+
   function deleteTemplate(): void {
     writer.submitWrite({
       ...write,
@@ -87,7 +93,18 @@ function TemplateEditor({ template }: { template: Template }) {
         <ScreenHeader
           title="Edit template"
           subtitle={draft.isUnsaved ? 'Unsaved changes' : undefined}
-          action={<IconButton label="Delete template" icon="trash-outline" onPress={deleteTemplate} />}
+          action={
+            <Row gap="xs">
+              {draft.isUnsaved && (
+                <IconButton
+                  label="Discard unsaved changes"
+                  icon="arrow-undo-outline"
+                  onPress={() => void discardChanges()}
+                />
+              )}
+              <IconButton label="Delete template" icon="trash-outline" onPress={deleteTemplate} />
+            </Row>
+          }
         />
       }
       footer={

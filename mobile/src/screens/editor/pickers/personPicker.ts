@@ -3,7 +3,7 @@ import { lineSchema } from '@prelude/domain/fields/fieldSchemas';
 import type { PersonCandidate, PersonChoice } from '@prelude/domain/people/personCandidates';
 import { describePersonUsage, type Part } from '@prelude/domain/people/personHistory';
 import type { UsageHistory } from '@prelude/domain/programs/usageHistory';
-import { normalizeForSearch, searchByText } from '@prelude/domain/text/search';
+import { normalizeForSearch, partitionMatches } from '@prelude/domain/text/search';
 import { toOptions } from '../../../components/choice';
 import type { PickerInput, PickerModel, PickerOption } from './pickerModel';
 
@@ -47,19 +47,22 @@ export function buildPersonPicker(pickerOptions: PersonPickerOptions): PickerMod
   const groupCandidates = group ? candidates.filter(({ groups }) => groups.includes(group)) : candidates;
   const typedName = lineSchema.safeParse(input.query);
 
-  const matches = searchByText(groupCandidates, input.query).map(({ personId, name, participations }) => ({
+  const toOption = ({ personId, name, participations }: PersonCandidate): PickerOption => ({
     title: name,
     getNote: () => describePersonUsage(participations, part, history),
     choose: () => onChoose({ personId, name }),
-  }));
+  });
 
-  const offersTypedName = typedName.data && !matches.some(({ title }) => title === typedName.data);
+  const { wordStartMatches, midWordMatches } = partitionMatches(groupCandidates, input.query);
+  const offersTypedName = typedName.data && !wordStartMatches.some(({ name }) => name === typedName.data);
+  const typedOptions = offersTypedName ? buildTypedOptions(typedName.data, pickerOptions) : [];
 
   return {
     placeholder: part === 'musicalNumber' ? 'Search, or type performers' : 'Search, or type any name',
     filters: FILTERS,
     filter: group ?? 'all',
-    options: offersTypedName ? [...matches, ...buildTypedOptions(typedName.data, pickerOptions)] : matches,
+    // Enter takes the first option, and "Dan Christensen" must not become Jordan Christensen.
+    options: [...wordStartMatches.map(toOption), ...typedOptions, ...midWordMatches.map(toOption)],
     error: typedName.error?.issues[0]?.message,
     emptyMessage: group
       ? `No one on the ward list is in ${GROUP_LABELS[group]} yet.`
