@@ -32,6 +32,22 @@ describeOnEachStore('ward settings', (test) => {
     expect((await nonMember.get('/me')).body.follows).toHaveLength(1);
   });
 
+  test('a retried creation applies its changed settings', async ({ nonMember }) => {
+    const body = { ...WARD_SETTINGS, ...OPTIONAL_SETTINGS, id: randomUUID() };
+    const ward = await requireSuccess(nonMember.post('/wards', body));
+    const changes = { name: 'Oak Ward', lat: null, lng: null };
+
+    const retry = await nonMember.post('/wards', { ...body, ...changes });
+    expect(retry.body).toEqual({ ...ward, ...changes });
+    expect((await nonMember.get('/me')).body.follows[0].ward).toEqual(retry.body);
+  });
+
+  test('an editor cannot change settings by creating a ward with its id', async ({ ward, admin, editor }) => {
+    const reply = await editor.post('/wards', { ...WARD_SETTINGS, id: ward.id, name: 'Oak Ward' });
+    expect(reply.status).toBe(403);
+    expect((await admin.get('/me')).body.follows[0].ward).toEqual(ward);
+  });
+
   test.for([
     {},
     { name: 'Oak Ward' },

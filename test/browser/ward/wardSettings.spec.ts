@@ -34,6 +34,19 @@ test('an admin changes the name, the meeting day and a searched time zone', asyn
   });
 });
 
+test('a stale form does not relist a ward that was unlisted on another device', async ({
+  stack,
+  openDevice,
+}) => {
+  const { admin, ward } = await createSoleAdminWard(stack, { lat: 12.3456789, lng: -45.6789123 });
+  const page = await openDevice(admin, AT_WARD_SETTINGS);
+  await getField(page, 'Ward name').fill('Juniper Ward');
+
+  await requireSuccess(admin.patch(`/wards/${ward.id}`, { lat: null, lng: null }));
+
+  expect(await saveSettings(page, admin)).toMatchObject({ name: 'Juniper Ward', lat: null, lng: null });
+});
+
 test('typed coordinates are saved only once they are valid', async ({ stack, openDevice }) => {
   const { admin } = await createSoleAdminWard(stack);
   const page = await openDevice(admin, AT_WARD_SETTINGS);

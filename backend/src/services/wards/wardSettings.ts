@@ -26,12 +26,14 @@ export function createWard(caller: Caller, { id = randomUUID(), ...settings }: N
   return caller.database.runTransaction(async (repositories) => {
     await lockUser(repositories, userId);
 
-    // A retry after a lost reply carries the same id.
-    const existingWard = await repositories.wards.find(id);
+    // A retry after a lost reply carries the same id, and its settings may have been edited since.
+    const existingWard = await repositories.wards.lock(id);
     if (existingWard) {
       const membership = await repositories.memberships.find({ wardId: id, userId });
       if (membership?.role !== 'admin') throw createForbiddenError('admin');
-      return toWard(existingWard, 'admin');
+      await repositories.wards.update(id, settings);
+      await markContentChanged(repositories, id);
+      return toWard({ ...existingWard, ...settings }, 'admin');
     }
 
     if ((await repositories.wards.countCreatedBy(userId)) >= LIMITS.wardsCreatedPerAccount) {

@@ -17,6 +17,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { useGoBack } from '../../navigation/useGoBack';
 import { fetchWardExport, updateWard } from '../../services/wards/wardSettings';
 import { DeleteWardSheet } from './DeleteWardSheet';
+import { pickChangedSettings } from './wardForm';
 import { WardFormScreen } from './WardFormScreen';
 
 function WardTools() {
@@ -65,6 +66,7 @@ export function WardSettingsScreen() {
   const session = useSession();
   const goBack = useGoBack();
   const { ward, today } = useWard();
+  const [initialSettings] = useState(ward);
   const movableCount = useWorkingPrograms().programs.filter(
     ({ date, time }) => date >= today && time === ward.meetingTime,
   ).length;
@@ -80,16 +82,23 @@ export function WardSettingsScreen() {
   }
 
   async function saveSettings(settings: WardSettings): Promise<void> {
+    // Sending an unedited field would overwrite another admin's newer value.
+    const changes = pickChangedSettings(initialSettings, settings);
     await updateWard(session, ward.id, {
-      ...settings,
-      moveUpcomingPrograms: await askToMovePrograms(settings.meetingTime),
+      ...changes,
+      moveUpcomingPrograms: await askToMovePrograms(changes.meetingTime ?? ward.meetingTime),
     });
     showToast({ title: 'Ward settings saved' });
     goBack();
   }
 
   return (
-    <WardFormScreen title="Ward Settings" submitLabel="Save" initialSettings={ward} onSubmit={saveSettings}>
+    <WardFormScreen
+      title="Ward Settings"
+      submitLabel="Save"
+      initialSettings={initialSettings}
+      onSubmit={saveSettings}
+    >
       <WardTools />
     </WardFormScreen>
   );

@@ -16,16 +16,23 @@ const wardFormSchema = wardSettingsSchema
     return { ...settings, lat: location?.lat ?? null, lng: location?.lng ?? null };
   });
 
-export function useWardForm({
-  name,
-  meetingWeekday,
-  meetingTime,
-  timeZone,
-  hymnUrlPattern,
-  lat,
-  lng,
-}: WardSettings) {
-  const coordinates = lat === null || lng === null ? '' : formatCoordinates({ lat, lng });
+function formatLocation({ lat, lng }: WardSettings): string {
+  return lat === null || lng === null ? '' : formatCoordinates({ lat, lng });
+}
+
+/** The fields of `submitted` that differ from `initial`. `lat` and `lng` are included only as a pair. */
+export function pickChangedSettings(initial: WardSettings, submitted: WardSettings): Partial<WardSettings> {
+  const { lat, lng, ...fields } = submitted;
+  const changes = Object.fromEntries(
+    Object.entries(fields).filter(([key, value]) => value !== initial[key as keyof typeof fields]),
+  );
+  // The form rounds coordinates, so they are compared as it displays them.
+  return formatLocation(submitted) === formatLocation(initial) ? changes : { ...changes, lat, lng };
+}
+
+export function useWardForm(settings: WardSettings) {
+  const { name, meetingWeekday, meetingTime, timeZone, hymnUrlPattern } = settings;
+  const coordinates = formatLocation(settings);
   const defaultValues = {
     name,
     meetingWeekday,
