@@ -13,11 +13,20 @@ const UNSENT_TOKEN_ERROR =
   /max(imum)? (capacity|size limit) reached|TooManyRequests|ServiceUnavailable|Shutdown/i;
 // These fail before any byte of the request is written.
 const CONNECT_ERROR_CODES = ['ECONNREFUSED', 'ENOTFOUND', 'EAI_AGAIN', 'UND_ERR_CONNECT_TIMEOUT'];
+// So does the TLS handshake. Other ERR_SSL_ codes, such as a bad record MAC, can follow the write.
+const TLS_CERTIFICATE_ERROR_CODE = /CERT|UNABLE_TO_VERIFY_LEAF_SIGNATURE|INVALID_CA|INVALID_PURPOSE/;
+const TLS_NEGOTIATION_ERROR_CODE =
+  /^ERR_SSL_.*(HANDSHAKE_FAILURE|PROTOCOL|UNRECOGNIZED_NAME|WRONG_VERSION_NUMBER|PACKET_LENGTH_TOO_LONG)/;
+// Its code, ECONNRESET, is also that of a reset after the write.
+const TLS_DISCONNECT_MESSAGE = 'before secure TLS connection was established';
 
 const connectErrorSchema = z.object({
   cause: z.union([
     z.object({ code: z.enum(CONNECT_ERROR_CODES) }),
     z.object({ syscall: z.literal('connect') }),
+    z.object({ code: z.string().regex(TLS_CERTIFICATE_ERROR_CODE) }),
+    z.object({ code: z.string().regex(TLS_NEGOTIATION_ERROR_CODE) }),
+    z.object({ message: z.string().includes(TLS_DISCONNECT_MESSAGE) }),
   ]),
 });
 const relayReplySchema = z.object({
@@ -34,6 +43,7 @@ function buildNotifications({ title, body, data }: PushMessage, targets: PushTar
     topic: iosBundleId,
     title,
     message: body,
+    sound: 'default',
     collapse_id: data.announcementId,
     data: { body: data },
   };

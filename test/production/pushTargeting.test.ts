@@ -70,6 +70,7 @@ test('each platform gets the entry that expo-notifications displays', async ({ s
       tokens: [iosDevice.pushToken],
       topic: 'org.prelude.app',
       ...text,
+      sound: 'default',
       collapse_id: id,
       data: { body: data },
     },
