@@ -13,6 +13,9 @@ export function createPool(connectionString: string, maxConnections = 10): Pool 
     query_timeout: 8000,
     // Frees a ward's lock if this process is partitioned from the database mid-transaction.
     idle_in_transaction_session_timeout: 15_000,
+    // In other zones, an old timestamp's offset can include seconds (+05:21:10), which Date cannot parse.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits it; @types/pg declares void.
+    onConnect: (client) => client.query(`set time zone 'UTC'`),
   });
   // A dropped connection emits 'error', which crashes the process if it has no listener.
   // The pool discards the connection, and a query that was using it rejects.

@@ -21,7 +21,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 
 export function isKnownTimeZone(timeZone: string): boolean {
   // Only some engines accept a UTC offset such as "+05:00" as a zone.
-  if (!/^[a-z]/i.test(timeZone)) return false;
+  // ASCII is required because U+212A lowercases to "k", and would match a cached zone's key.
+  if (!/^[A-Za-z][\w/+-]*$/.test(timeZone)) return false;
   try {
     getFormatter(timeZone);
     return true;

@@ -48,3 +48,8 @@ test.each([
 ])('isKnownTimeZone(%j) is %s', (timeZone, expected) => {
   expect(isKnownTimeZone(timeZone)).toBe(expected);
 });
+
+test('isKnownTimeZone rejects a non-ASCII spelling of a cached zone', () => {
+  expect(isKnownTimeZone('Asia/Tokyo')).toBe(true);
+  expect(isKnownTimeZone('Asia/To\u212Ayo')).toBe(false);
+});
