@@ -1,6 +1,6 @@
 import { createQuota } from '@prelude/backend/src/services/accounts/quotas';
 import { HOUR_MS, MINUTE_MS } from '@prelude/backend/src/services/durations';
-import { expect, onTestFinished } from 'vitest';
+import { expect, onTestFinished, vi } from 'vitest';
 import { createHttpClient, generateEmail } from '../../support/apiUser';
 import type { InProcessApi } from '../../support/inProcessApi';
 import { requireSuccess } from '../../support/wardTeam';
@@ -95,6 +95,25 @@ describeOnEachStore('sign-in', (test) => {
       expect((await signIn.verifyCode(code)).status).toBe(status);
     },
   );
+
+  test('a resend whose mail fails leaves the delivered code valid', async ({ api }) => {
+    const signIn = createSignInClient(api);
+    const code = await signIn.receiveCode();
+    vi.spyOn(api.inbox, 'send').mockRejectedValueOnce(new Error('SMTP is unavailable'));
+    expectRefusal(await signIn.requestCode(), 503, 'mail_unavailable');
+
+    expect((await signIn.verifyCode(code)).status).toBe(200);
+  });
+
+  test('a resend whose mail fails grants no extra tries', async ({ api }) => {
+    const signIn = createSignInClient(api);
+    const code = await signIn.receiveCode();
+    await repeatConcurrently(5, () => signIn.verifyCode(getDifferentCode(code)));
+    vi.spyOn(api.inbox, 'send').mockRejectedValueOnce(new Error('SMTP is unavailable'));
+    expectRefusal(await signIn.requestCode(), 503, 'mail_unavailable');
+
+    expect((await signIn.verifyCode(code)).status).toBe(401);
+  });
 
   test('an address gets five codes an hour', async ({ api }) => {
     const signIn = createSignInClient(api);

@@ -19,19 +19,14 @@ export async function sendSignInCode(
   ipAddress: string,
 ): Promise<void> {
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const failureQuota = createQuota(context, 'signInFailures', email);
   const emailQuota = createQuota(context, 'codesPerEmail', email);
   const ipQuota = createQuota(context, 'codesPerIp', ipAddress);
 
   await context.database.runTransaction(async (repositories) => {
-    await createQuota(context, 'signInFailures', email).assertAvailable(repositories);
+    await failureQuota.assertAvailable(repositories);
     await emailQuota.assertAvailable(repositories);
     await emailQuota.consume(repositories);
-    await repositories.signInCodes.upsert({
-      email,
-      codeHmac: computeHmac(context.appSecret, `${email}:${code}`),
-      expiresAt: addDuration(context.getNow(), CODE_LIFETIME_MS),
-      failureCount: 0,
-    });
     await ipQuota.assertAvailable(repositories);
     await ipQuota.consume(repositories);
   });
@@ -44,6 +39,18 @@ export async function sendSignInCode(
     const message = 'We couldn’t send the email. Check the address, or try again in a minute.';
     throw new RefusalError(503, 'mail_unavailable', message, { cause });
   }
+
+  // The code is stored only once it is mailed, so a failed resend leaves the previous code and its failureCount.
+  await context.database.runTransaction(async (repositories) => {
+    // This quota's lock keeps a concurrent verification from writing the previous code back.
+    await failureQuota.assertAvailable(repositories);
+    await repositories.signInCodes.upsert({
+      email,
+      codeHmac: computeHmac(context.appSecret, `${email}:${code}`),
+      expiresAt: addDuration(context.getNow(), CODE_LIFETIME_MS),
+      failureCount: 0,
+    });
+  });
 }
 
 /** Returns true and deletes the code if it matches; otherwise counts a failure against it. */
