@@ -1,5 +1,8 @@
 const EXTENSION = /[\s,;(]*(?:x|ext\.?|extension|#)\s*\d+\)?$/i;
 const PHONE_NUMBER = /^(\(?\+)?[\d\s().\u2010-\u2015/-]+$/;
+// An international prefix and its code, or North America's bare "1". No other code starts with 1.
+const COUNTRY_CODE = /^\(?(\+|00|011)\D*(1|\d{1,3})|^1\b/;
+const ALTERNATE_ENDING = /\/\s*\d{1,3}$/;
 // Contacts apps wrap a copied number in these invisible direction marks.
 const DIRECTION_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 const MIN_DIGIT_COUNT = 7;
@@ -11,12 +14,12 @@ function extractDigits(text: string): string {
 
 /** True for "555-0101 555-0102" and "555-0101/02", whose digits would otherwise pass as one number. */
 function hasSecondNumber(text: string): boolean {
-  const isInternational = /^\(?(\+|00|011)/.test(text);
-  return Array.from(text).some((character, index) => {
-    if (extractDigits(text.slice(0, index)).length < MIN_DIGIT_COUNT) return false;
-    if (character === '/') return true;
+  if (ALTERNATE_ENDING.test(text)) return true;
+  const nationalNumber = text.replace(COUNTRY_CODE, '');
+  return Array.from(nationalNumber.matchAll(/\D/g)).some(({ index }) => {
+    if (extractDigits(nationalNumber.slice(0, index)).length < MIN_DIGIT_COUNT) return false;
     return (
-      character === ' ' && !isInternational && extractDigits(text.slice(index)).length >= MIN_DIGIT_COUNT
+      nationalNumber[index] === '/' || extractDigits(nationalNumber.slice(index)).length >= MIN_DIGIT_COUNT
     );
   });
 }

@@ -38,6 +38,12 @@ describe('splitLinks', () => {
     ['Sign up at https://example.org/list?day=1.', 'https://example.org/list?day=1'],
     ['Details (http://example.org/a) follow', 'http://example.org/a'],
     ['See www.example.org, then call', 'https://www.example.org'],
+    ['See Example.org.', 'https://Example.org'],
+    ['See example.co.uk', 'https://example.co.uk'],
+    ['See www.example.in', 'https://www.example.in'],
+    ['See example.in/list', 'https://example.in/list'],
+    ['See https://example.in', 'https://example.in'],
+    ['Write to mia@example.in', 'mailto:mia@example.in'],
     ['Write to mia.kim@example.org!', 'mailto:mia.kim@example.org'],
     ['Write to mailto:mia@example.org', 'mailto:mia@example.org'],
   ])('finds the link in "%s"', (text, expected) => {
@@ -46,6 +52,8 @@ describe('splitLinks', () => {
 
   test.each([
     'Meet at 6.30 p.m. in room 2',
+    'Bring a dish.Call Mia',
+    'Meet at 6 p.m.in the gym',
     'Read D&C 4:2',
     '<b>bold</b>',
     'javascript:void(0)',
