@@ -9,5 +9,7 @@ export function hasReturned({ endDate, cameHome }: MissionaryContent, today: str
 /** The record as a non-editor may see it on `today`. The server and the device cache both apply it. */
 export function redactIfReturned<Entry extends MissionaryContent>(missionary: Entry, today: string): Entry {
   if (!hasReturned(missionary, today)) return missionary;
-  return { ...missionary, writeNote: '', email: null, mailingAddress: null, phone: null };
+  // `cameHome` can reveal an early return, and hasReturned needs it only on `endDate`.
+  const cameHome = missionary.cameHome && missionary.endDate === today;
+  return { ...missionary, cameHome, writeNote: '', email: null, mailingAddress: null, phone: null };
 }

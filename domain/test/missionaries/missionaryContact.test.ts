@@ -20,6 +20,14 @@ describe('redactIfReturned', () => {
     });
   });
 
+  test('keeps cameHome on the end date, when it alone marks the return', () => {
+    expect(redactIfReturned({ ...missionary, cameHome: true }, '2026-03-18').cameHome).toBe(true);
+  });
+
+  test('clears cameHome after the end date', () => {
+    expect(redactIfReturned({ ...missionary, cameHome: true }, '2026-03-19').cameHome).toBe(false);
+  });
+
   test('keeps the details without an end date', () => {
     const openEnded = buildMissionary({ endDate: null });
     expect(redactIfReturned(openEnded, '2999-01-01')).toEqual(openEnded);
