@@ -1,22 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
-import type { NotificationPermission, PermissionStatus } from '../../src/ports/notifications';
+import { Platform } from 'react-native';
+import type { NotificationPermission } from '../../src/ports/notifications';
 import { createNotificationChannels } from './notificationChannels';
 
-// Android reports "denied" before the first prompt, so only canAskAgain shows a real denial.
-function toStatus({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PermissionStatus {
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
-}
+// Android 13+ reports { status: 'denied', canAskAgain: true } both before the first prompt and after
+// the first denial, so the app records the denial itself.
+const DENIAL_KEY = 'notificationPromptDenied';
 
 export const phoneNotificationPermission: NotificationPermission = {
-  getStatus: async () => toStatus(await Notifications.getPermissionsAsync()),
+  async getStatus() {
+    const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    if (granted) {
+      await AsyncStorage.removeItem(DENIAL_KEY);
+      return 'granted';
+    }
+    const isDenied = !canAskAgain || (await AsyncStorage.getItem(DENIAL_KEY)) !== null;
+    return isDenied ? 'denied' : 'undetermined';
+  },
 
   async request() {
     // Android 13 shows the prompt only once a channel exists.
     await createNotificationChannels();
     const { granted } = await Notifications.requestPermissionsAsync();
-    return granted ? 'granted' : 'denied';
+    if (granted) return 'granted';
+    if (Platform.OS === 'android') await AsyncStorage.setItem(DENIAL_KEY, 'true');
+    return 'denied';
   },
 
   openSystemSettings: () => openSettings(),

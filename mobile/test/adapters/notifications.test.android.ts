@@ -11,6 +11,29 @@ async function loadAndroid14Reminders() {
   return (await import('../../adapters/phone/phoneReminders')).phoneReminders;
 }
 
+/** After a first denial, Android 13+ reports the same permission as before the prompt. */
+async function denyFirstPrompt(): Promise<void> {
+  device.promptAnswer = 'denied';
+  await phoneNotificationPermission.request();
+  device.permissions.notifications = undefined;
+}
+
+test('a first denial still reads as denied, although Android can ask again', async () => {
+  await denyFirstPrompt();
+
+  expect(await phoneNotificationPermission.getStatus()).toBe('denied');
+});
+
+test('a grant in the system settings clears the recorded denial', async () => {
+  await denyFirstPrompt();
+  device.permissions.notifications = 'granted';
+  expect(await phoneNotificationPermission.getStatus()).toBe('granted');
+
+  device.permissions.notifications = undefined;
+
+  expect(await phoneNotificationPermission.getStatus()).toBe('undetermined');
+});
+
 test('announcements get an audible channel, and reminders a silent one', async () => {
   await phoneNotificationPermission.request();
 
