@@ -1,6 +1,7 @@
 import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { createRequire } from 'node:module';
+import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 import { buildPostgresServer } from '@prelude/backend/adapters/postgresServer';
 import type { ServiceContext } from '@prelude/backend/src/services/context';
@@ -8,6 +9,7 @@ import logins from '../logins.json' with { type: 'json' };
 import { prepareDevDatabase, seedOnce } from './devDatabase';
 import { addDevRoutes } from './devRoutes';
 import { buildMemoryServer } from './memory/memoryServer';
+import { addJoinRedirect, getReachableHost } from './phoneLinks';
 import { getDevDatabaseUrl, SetupError } from './postgresAdmin';
 import { SAMPLE_WARD_CODES, seedSampleWards } from './sample/seedSampleWards';
 import { addFaultSwitch } from './standIns/faultSwitch';
@@ -16,21 +18,23 @@ import { createPushOutbox } from './standIns/pushOutbox';
 import { buildToolsPage } from './toolsPage';
 
 const databaseUrl = getDevDatabaseUrl();
+const apiHost = process.env.HOST || '0.0.0.0';
 const apiPort = Number(process.env.PORT || 3333);
 const appPort = Number(process.env.EXPO_PORT || 8081);
 const toolsPort = apiPort + 1;
 const apiUrl = `http://localhost:${apiPort}`;
+const reachableApiUrl = `http://${getReachableHost(apiHost, networkInterfaces())}:${apiPort}`;
 const appUrl = `http://localhost:${appPort}`;
 
 async function buildSeededServer(dependencies: Omit<ServiceContext, 'database'>) {
   if (process.argv.includes('--in-memory')) {
     const app = await buildMemoryServer(dependencies, { logLevel: 'warn' });
-    await seedSampleWards(app.context, apiUrl);
+    await seedSampleWards(app.context, reachableApiUrl);
     return app;
   }
   await prepareDevDatabase(databaseUrl);
   const app = await buildPostgresServer(databaseUrl, dependencies, { logLevel: 'warn' });
-  await seedOnce(databaseUrl, () => seedSampleWards(app.context, apiUrl));
+  await seedOnce(databaseUrl, () => seedSampleWards(app.context, reachableApiUrl));
   return app;
 }
 
@@ -59,7 +63,8 @@ async function startDevServer(): Promise<void> {
 
   const faultSwitch = addFaultSwitch(app);
   addDevRoutes(app, pushSender);
-  await app.listen({ port: apiPort, host: process.env.HOST || '0.0.0.0' });
+  addJoinRedirect(app, appPort);
+  await app.listen({ port: apiPort, host: apiHost });
   await buildToolsPage(mailer, faultSwitch).listen({ port: toolsPort, host: '127.0.0.1' });
 
   const emails = Object.values(logins).map((login) => login.email);
