@@ -12,6 +12,7 @@ export function SignedOutNavigation() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Welcome" component={screens.Welcome} />
         <Stack.Screen name="CodeEntry" component={screens.CodeEntry} />
+        <Stack.Screen name="Privacy" component={screens.Privacy} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -5,6 +5,7 @@ import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-n
 export type SignInRoutes = {
   Welcome: undefined;
   CodeEntry: { email: string };
+  Privacy: undefined;
 };
 
 export type TabRoutes = {

@@ -17,6 +17,18 @@ function getWrongCode(correctCode: string): string {
   return correctCode === '000000' ? '111111' : '000000';
 }
 
+test('Privacy opens before sign-in, and Back keeps the typed address', async ({ openDevice }) => {
+  const page = await openDevice();
+  await getField(page, 'Email address').fill('joy@example.org');
+
+  await getButton(page, 'Privacy').click();
+  await expectHeading(page, 'What Prelude keeps');
+  await getButton(page, 'Back').click();
+
+  await expectHeading(page, 'Sign in with your email');
+  await expect(getField(page, 'Email address')).toHaveValue('joy@example.org');
+});
+
 test('a malformed address is refused beside its field', async ({ openDevice }) => {
   const page = await openDevice();
 

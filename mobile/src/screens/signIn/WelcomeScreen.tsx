@@ -60,6 +60,7 @@ export function WelcomeScreen({ navigation }: SignInScreenProps<'Welcome'>) {
       <AppText variant="caption" color="soft" isCentered>
         No ads. No tracking. Not an official Church app.
       </AppText>
+      <Button label="Privacy" variant="plain" onPress={() => navigation.navigate('Privacy')} />
     </SignInLayout>
   );
 }
