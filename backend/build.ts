@@ -8,7 +8,6 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  sourcemap: true,
   // The domain workspace is TypeScript source, so it is the one dependency that gets bundled.
   external: Object.keys(manifest.dependencies).filter((name) => name !== '@prelude/domain'),
 });

@@ -59,6 +59,8 @@ export async function buildApp(context: ServiceContext, options: AppOptions = {}
 
   // Any origin is safe: sessions are bearer tokens, never cookies.
   await app.register(cors, {
+    // A request without Origin, as from a phone, needs no CORS headers.
+    origin: (origin, callback) => callback(null, origin === undefined ? false : '*'),
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
     exposedHeaders: ['etag', API_MARKER_HEADER],
     maxAge: 7200,

@@ -1,6 +1,10 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import manifest from '../../package.json' with { type: 'json' };
 import { findFreePort } from './freePort';
+
+// The arguments of `npm start`, without npm itself between this process and the server.
+const NODE_ARGUMENTS = manifest.scripts.start.split(' ').slice(1);
 
 export const TEST_APP_SECRET = 'a-secret-that-only-the-tests-use-0123456789';
 
@@ -20,7 +24,7 @@ export async function startServerProcess(settings: Record<string, string>) {
   let output = '';
 
   function start(): Promise<void> {
-    child = spawn(process.execPath, ['backend/dist/main.js'], {
+    child = spawn(process.execPath, NODE_ARGUMENTS, {
       env: { ...process.env, ...defaults, ...settings },
     });
     return new Promise((resolve, reject) => {

@@ -1,9 +1,9 @@
-import { gzipSync } from 'node:zlib';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import { LRUCache } from 'lru-cache';
 import type { WardReader } from '../services/wards/wardAccess';
 
-const CACHE_BYTES = 32 * 1024 * 1024;
+const CACHE_BYTES = 24 * 1024 * 1024;
 
 /** `content` is the same for everyone with one role; `workspace` also depends on the user. */
 export type ReadScope = 'content' | 'workspace';
@@ -19,9 +19,14 @@ function computeEtag(scope: ReadScope, reader: WardReader): string {
  * The ETag comes from the database on every request, so several server processes never serve stale data.
  */
 export function createWardReadCache() {
-  const bodyByKey = new LRUCache<string, Buffer>({
+  const gzipBodyByKey = new LRUCache<string, Buffer, () => Promise<unknown>>({
     maxSize: CACHE_BYTES,
     sizeCalculation: (body, key) => body.length + key.length,
+    // Otherwise an eviction during the load would fail the request.
+    ignoreFetchAbort: true,
+    // gzipSync returns a view of a 16 kB buffer; copying it lets that buffer be freed.
+    fetchMethod: async (_key, _staleBody, { context: loadBody }) =>
+      Buffer.from(gzipSync(JSON.stringify(await loadBody()))),
   });
 
   return async function sendCached(
@@ -33,16 +38,13 @@ export function createWardReadCache() {
     const etag = computeEtag(scope, request.reader);
     if (request.headers['if-none-match'] === etag) return reply.status(304).header('etag', etag).send();
 
-    const usesGzip = /\bgzip\b(?!;\s*q=0(\.0*)?(,|$))/.test(request.headers['accept-encoding'] ?? '');
-    const key = `${request.url} ${etag} ${usesGzip}`;
-    let body = bodyByKey.get(key);
-    if (!body) {
-      const json = JSON.stringify(await loadBody(request.reader));
-      // gzipSync returns a view of a 16 kB buffer; copying it lets that buffer be freed.
-      body = Buffer.from(usesGzip ? gzipSync(json) : json);
-      bodyByKey.set(key, body);
-    }
+    // Concurrent requests for one key share one load, as when a whole ward refreshes after a Publish.
+    const gzipBody = await gzipBodyByKey.forceFetch(`${request.url} ${etag}`, {
+      context: () => loadBody(request.reader),
+    });
 
+    const usesGzip = /\bgzip\b(?!;\s*q=0(\.0*)?(,|$))/.test(request.headers['accept-encoding'] ?? '');
+    const body = usesGzip ? gzipBody : gunzipSync(gzipBody);
     if (usesGzip) reply.header('content-encoding', 'gzip');
     return reply
       .headers({ etag, vary: 'accept-encoding' })

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   wardContentSchema,
   wardUsageSchema,
@@ -23,6 +24,27 @@ async function prepareRefresh(user: ApiUser, path: string) {
 }
 
 describeOnEachStore('ward snapshots', (test) => {
+  test('the account’s refresh is a 304 until its role changes', async ({ ward, admin, member }) => {
+    const refresh = await prepareRefresh(member, '/me');
+    expect(await refresh()).toMatchObject({ status: 304, text: '' });
+
+    await admin.patch(`/wards/${ward.id}/members/${member.id}`, { role: 'editor' });
+    expect((await refresh()).body.follows).toMatchObject([{ role: 'editor' }]);
+  });
+
+  test('access checks made at once each get their own result', async ({ api, ward, admin, member }) => {
+    const { wards } = api.context.database.repositories;
+    const results = await Promise.all([
+      wards.findAccess('unknown-token-hash', ward.id),
+      wards.findAccess(member.caller.tokenHash, ward.id),
+      wards.findAccess(admin.caller.tokenHash, randomUUID()),
+      wards.findAccess(admin.caller.tokenHash, ward.id),
+      wards.findAccess(member.caller.tokenHash, ward.id),
+    ]);
+
+    expect(results.map((access) => access?.role)).toEqual([undefined, 'member', null, 'admin', 'member']);
+  });
+
   test('a member’s refresh is a 304 until something is published', async ({ ward, editor, member }) => {
     const refresh = await prepareRefresh(member, `/wards/${ward.id}/content`);
     const program = await createRecord(editor, 'programs', ward);

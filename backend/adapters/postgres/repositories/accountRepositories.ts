@@ -7,7 +7,7 @@ import type {
   UserRepository,
 } from '../../../src/ports/accountRepositories';
 import { rateEvents, sessions, signInCodes, users } from '../schema/accountTables';
-import { takeFirst } from './queryHelpers';
+import { buildOnFirstUse, takeFirst } from './queryHelpers';
 
 export function createUserRepository(db: NodePgDatabase): UserRepository {
   return {
@@ -27,8 +27,15 @@ export function createUserRepository(db: NodePgDatabase): UserRepository {
 }
 
 export function createSessionRepository(db: NodePgDatabase): SessionRepository {
+  const getFindQuery = buildOnFirstUse(() =>
+    db
+      .select()
+      .from(sessions)
+      .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+      .prepare('find_session'),
+  );
   return {
-    find: (tokenHash) => takeFirst(db.select().from(sessions).where(eq(sessions.tokenHash, tokenHash))),
+    find: (tokenHash) => takeFirst(getFindQuery().execute({ tokenHash })),
     async insert(session) {
       await db.insert(sessions).values(session);
     },

@@ -10,3 +10,9 @@ export async function takeFirst<Row>(query: PromiseLike<Row[]>): Promise<Row | u
 export function equalsAny(column: PgColumn, values: string[]): SQL {
   return sql`${column} = any(${sql.param(values)})`;
 }
+
+/** For a prepared statement: each transaction creates its own repositories, and uses few of their statements. */
+export function buildOnFirstUse<Value>(buildValue: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= buildValue());
+}

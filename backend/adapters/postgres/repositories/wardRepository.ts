@@ -1,39 +1,16 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { WardRepository } from '../../../src/ports/wardRepositories';
-import { sessions } from '../schema/accountTables';
-import { memberships, wardCodes, wards } from '../schema/wardTables';
-import { takeFirst } from './queryHelpers';
-
-function prepareAccessQuery(db: NodePgDatabase) {
-  const { timeZone, contentVersion, workspaceVersion } = wards;
-  return db
-    .select({
-      session: sessions,
-      role: memberships.role,
-      ward: { timeZone, contentVersion, workspaceVersion },
-    })
-    .from(sessions)
-    .leftJoin(
-      memberships,
-      and(eq(memberships.userId, sessions.userId), eq(memberships.wardId, sql.placeholder('wardId'))),
-    )
-    .leftJoin(wards, eq(wards.id, memberships.wardId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_ward_access');
-}
+import { wardCodes, wards } from '../schema/wardTables';
+import { createAccessLoader } from './accessLoader';
+import { buildOnFirstUse, takeFirst } from './queryHelpers';
 
 export function createWardRepository(db: NodePgDatabase): WardRepository {
-  // Built on first use: each transaction creates its own repository, and few of them need it.
-  let accessQuery: ReturnType<typeof prepareAccessQuery> | undefined;
-
+  const getAccessLoader = buildOnFirstUse(() => createAccessLoader(db));
   return {
     find: (wardId) => takeFirst(db.select().from(wards).where(eq(wards.id, wardId))),
     findByCode: (code) => takeFirst(db.select().from(wards).where(eq(wards.code, code))),
-    findAccess(tokenHash, wardId) {
-      accessQuery ??= prepareAccessQuery(db);
-      return takeFirst(accessQuery.execute({ tokenHash, wardId }));
-    },
+    findAccess: (tokenHash, wardId) => getAccessLoader().load({ tokenHash, wardId }),
     lock: (wardId) => takeFirst(db.select().from(wards).where(eq(wards.id, wardId)).for('no key update')),
     lockShared: (wardId) => takeFirst(db.select().from(wards).where(eq(wards.id, wardId)).for('share')),
     listWithin: ({ west, south, east, north }) =>
