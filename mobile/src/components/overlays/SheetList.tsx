@@ -1,11 +1,11 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 import { AppText } from '../AppText';
 import { Divider } from '../Card';
 
 interface SheetListProps<Entry> {
   entries: readonly Entry[];
-  renderEntry: (entry: Entry) => ReactElement;
+  renderEntry: (entry: Entry, index: number) => ReactElement;
   /** The list scrolls back to its top when this changes. */
   resetKey: string;
   emptyMessage?: string;
@@ -14,18 +14,25 @@ interface SheetListProps<Entry> {
 /** The search results inside a sheet that has `hasList`. */
 export function SheetList<Entry>({ entries, renderEntry, resetKey, emptyMessage }: SheetListProps<Entry>) {
   const list = useRef<FlatList<Entry>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [resetKey]);
+  const [isScrolled, setIsScrolled] = useState(false);
+  const scrollToTop = useEffectEvent(() => {
+    if (isScrolled) list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
+  useEffect(() => scrollToTop(), [resetKey]);
+
   return (
     <FlatList
       ref={list}
       data={entries}
       // Rows hold no state, so index keys let each keystroke update them in place instead of remounting them.
       keyExtractor={(_entry, index) => String(index)}
-      renderItem={({ item }) => renderEntry(item)}
+      renderItem={({ item, index }) => renderEntry(item, index)}
       ItemSeparatorComponent={Divider}
       ListEmptyComponent={<AppText color="soft">{emptyMessage}</AppText>}
       initialNumToRender={8}
-      windowSize={2}
+      // Rows off screen are rendered only once the user scrolls, so typing does not pay for them.
+      windowSize={isScrolled ? 7 : 1.2}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
     />
   );

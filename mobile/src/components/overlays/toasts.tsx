@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -46,7 +47,7 @@ const TOAST_RENDERERS: ToastConfig = {
 };
 
 /** The most recently mounted host shows the toasts, so the one inside a modal takes over while it is open. */
-export function ToastHost() {
+export const ToastHost = memo(function ToastHost() {
   const insets = useSafeAreaInsets();
   return (
     <Toast
@@ -56,7 +57,7 @@ export function ToastHost() {
       bottomOffset={insets.bottom + sizes.row + spacing.xl}
     />
   );
-}
+});
 
 export function showToast(content: ToastContent): void {
   AccessibilityInfo.announceForAccessibility([content.title, content.message].filter(Boolean).join('. '));

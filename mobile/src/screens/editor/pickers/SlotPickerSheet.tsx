@@ -1,39 +1,24 @@
 import { QUICK_NOTES } from '@prelude/domain/programs/builtInTemplates';
 import type { ProgramContent } from '@prelude/domain/programs/programSchemas';
 import { describeSlotValue, PART_LABELS, type Slot } from '@prelude/domain/programs/slots';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../../components/Button';
 import { FilterChips } from '../../../components/Chips';
 import { SearchField } from '../../../components/fields/TextField';
 import { IconButton } from '../../../components/IconButton';
-import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { SheetList } from '../../../components/overlays/SheetList';
 import { Column, Row } from '../../../components/Stack';
-import { Avatar, NumberTile } from '../../../components/Tile';
 import type { ContentEditorProps, ItemSheetState } from '../items/itemSheetState';
 import type { PickerInput, PickerOption } from './pickerModel';
+import { PickerRow } from './PickerRow';
 import { useSlotPicker } from './useSlotPicker';
 
 const EMPTY_INPUT: PickerInput = { query: '', filter: null };
 
-function renderOption({ title, hymnNumber, icon, getNote, choose }: PickerOption) {
-  const { summary, flag } = getNote();
-  const avatar = icon ? undefined : <Avatar name={title} />;
-  return (
-    <ListRow
-      icon={icon}
-      leading={hymnNumber ? <NumberTile value={hymnNumber} /> : avatar}
-      title={title}
-      details={[summary]}
-      badge={flag ? { label: flag, tone: 'warning' } : null}
-      accessibleName={[hymnNumber, title, summary, flag].filter(Boolean).join(', ')}
-      trailingIcon={null}
-      onPress={choose}
-    />
-  );
-}
+const MemoizedFilterChips = memo(FilterChips);
 
 /** A quick note goes by its text, such as "Baby blessing". */
 function getSlotTitle({ items }: ProgramContent, { part, itemId }: Slot): string {
@@ -71,9 +56,24 @@ export function SlotPickerSheet({
   }
 
   const picker = useSlotPicker({ programId, content, onChange, slot, input, onChosen: advancePass });
+  const changeFilter = useLatestCallback((filter: string) => setInput({ ...input, filter }));
+  const chooseOption = useLatestCallback((optionIndex: number) => picker.options[optionIndex]?.choose());
 
   function chooseTopMatch(): void {
-    if (input.query.trim() !== '') picker.options[0]?.choose();
+    if (input.query.trim() !== '') chooseOption(0);
+  }
+
+  function renderOption({ title, hymnNumber, icon, getNote }: PickerOption, optionIndex: number) {
+    return (
+      <PickerRow
+        {...getNote()}
+        title={title}
+        hymnNumber={hymnNumber}
+        icon={icon}
+        index={optionIndex}
+        onChoose={chooseOption}
+      />
+    );
   }
 
   return (
@@ -109,11 +109,11 @@ export function SlotPickerSheet({
           />
         )}
       </Row>
-      <FilterChips
+      <MemoizedFilterChips
         label="Filter"
         options={picker.filters}
         value={picker.filter}
-        onChange={(filter) => setInput({ ...input, filter })}
+        onChange={changeFilter}
       />
       <SheetList
         entries={picker.options}
