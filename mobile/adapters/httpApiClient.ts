@@ -1,15 +1,21 @@
 import { API_MARKER_HEADER } from '@prelude/domain/apiMarker';
-import axios from 'axios';
+import type { AxiosRequestConfig } from 'axios';
 import { NetworkError, type ApiClient } from '../src/ports/apiClient';
 
 const REQUEST_TIMEOUT_MS = 10_000;
+
+/** The saved program needs no request, so the web build loads axios after launch. */
+async function sendHttpRequest(config: AxiosRequestConfig) {
+  const { default: axios } = await import('axios');
+  return axios<unknown>(config);
+}
 
 export function createHttpApiClient(serverUrl: string): ApiClient {
   const baseUrl = serverUrl.replace(/\/$/, '');
   return {
     baseUrl,
     async send({ method, path, query, body, token, etag }) {
-      const response = await axios<unknown>({
+      const response = await sendHttpRequest({
         method,
         url: baseUrl + path,
         params: query,

@@ -131,7 +131,7 @@ export const SCREEN_CATALOG: CatalogScreen[] = [
   },
   { name: 'templates', viewer: 'admin', path: '/lead/templates', readyText: 'Built in' },
   { name: 'ward-list', viewer: 'admin', path: '/lead/people', readyText: '60 people' },
-  { name: 'person', viewer: 'admin', path: '/lead/people', buttons: [/^Ana López/], readyText: 'History' },
+  { name: 'person', viewer: 'admin', path: '/lead/people', buttons: [/^Adaeze/], readyText: 'History' },
   {
     name: 'paste-names',
     viewer: 'admin',

@@ -29,7 +29,10 @@ async function writeMobileFile(relativePath: string, content: Buffer | string): 
 }
 
 async function writeFontSubset(fontName: string, source: string, characters: string): Promise<void> {
-  const font = await subsetFont(await readPackageFile(source), characters, { targetFormat: 'truetype' });
+  const font = await subsetFont(await readPackageFile(source), characters, {
+    targetFormat: 'truetype',
+    noLayoutClosure: true,
+  });
   await writeMobileFile(`assets/fonts/${fontName}.ttf`, font);
 }
 

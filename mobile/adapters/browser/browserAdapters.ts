@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import type { Connectivity, Links, Locator } from '../../src/ports/deviceFeatures';
 import type { PlatformAdapters } from '../createAdapters';
 import { createCredentialStorage } from '../credentialStorage';
@@ -6,6 +5,7 @@ import { BrowserDateTimeInput } from './BrowserDateTimeInput';
 import { BrowserHtmlPreview } from './BrowserHtmlPreview';
 import { browserNotificationPermission, createBrowserReminders } from './browserNotifications';
 import { browserPrinter } from './browserPrinter';
+import { BrowserQrScanner } from './BrowserQrScanner';
 import { browserSharing } from './browserSharing';
 
 const links: Links = {
@@ -43,6 +43,6 @@ export function createPlatformAdapters(): PlatformAdapters {
     sharing: browserSharing,
     DateTimeInput: BrowserDateTimeInput,
     HtmlPreview: BrowserHtmlPreview,
-    QrScanner: lazy(() => import('./browserQrScanner')),
+    QrScanner: BrowserQrScanner,
   };
 }

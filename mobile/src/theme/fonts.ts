@@ -3,12 +3,15 @@ import { Platform } from 'react-native';
 import interMedium from '../../assets/fonts/Inter-Medium.ttf';
 import interRegular from '../../assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '../../assets/fonts/Inter-SemiBold.ttf';
+import ioniconsSubset from '../../assets/fonts/Ionicons-Subset.ttf';
 import loraSemiBold from '../../assets/fonts/Lora-SemiBold.ttf';
 
 const FONT_ASSETS = {
   'Inter-Regular': interRegular,
   'Inter-Medium': interMedium,
   'Inter-SemiBold': interSemiBold,
+  // Registered up front, or every icon on the first screen would wait for it and render twice.
+  'Ionicons-Subset': ioniconsSubset,
   'Lora-SemiBold': loraSemiBold,
 };
 
@@ -29,7 +32,8 @@ export const fontFamilies = {
  */
 export async function prepareFonts(): Promise<void> {
   const sources = Object.entries(FONT_ASSETS).map(
-    ([name, uri]) => [name, { uri, display: FontDisplay.SWAP }] as const,
+    ([name, uri]) =>
+      [name, { uri, display: uri === ioniconsSubset ? FontDisplay.BLOCK : FontDisplay.SWAP }] as const,
   );
   // After a failure, text stays in the system font.
   const loading = loadAsync(Object.fromEntries(sources)).catch(() => undefined);

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent } from 'react';
 import { ScrollScreen } from '../../components/layouts/ScrollScreen';
 import { useManualSync } from '../../hooks/useBackgroundSync';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -15,6 +15,8 @@ import { WeekPage } from './WeekPage';
 export function ProgramScreen({ route, navigation }: TabScreenProps<'Program'>) {
   const syncNow = useManualSync();
   const selection = useWeekSelection();
+  // What is under the program starts off screen, so the program does not wait for it to render.
+  const isFirstPaintDone = useDeferredValue(true, false);
 
   const showRequestedWeek = useEffectEvent(() => {
     selection.showWeek(route.params?.programId);
@@ -31,9 +33,13 @@ export function ProgramScreen({ route, navigation }: TabScreenProps<'Program'>) 
       <InviteCards />
       <SnapshotGate snapshot="content">
         <WeekPage selection={selection} />
-        <NotificationOffer />
-        <ComingAnnouncements />
-        <MissionaryHighlights />
+        {isFirstPaintDone && (
+          <>
+            <NotificationOffer />
+            <ComingAnnouncements />
+            <MissionaryHighlights />
+          </>
+        )}
       </SnapshotGate>
     </ScrollScreen>
   );

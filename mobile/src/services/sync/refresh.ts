@@ -3,7 +3,7 @@ import type { Account, Follow } from '@prelude/domain/accounts/accountSchemas';
 import { NetworkError } from '../../ports/apiClient';
 import type { PersistentMap } from '../../stores/persistentMap';
 import type { Snapshot } from '../../stores/storedValues';
-import { callApi, readConsistently, sendSessionRequest } from '../api/callApi';
+import { readConsistently, sendSessionRequest } from '../api/callApi';
 import { getErrorMessage } from '../errors';
 import { getAccount, type Session } from '../session/session';
 import {
@@ -75,11 +75,25 @@ async function refreshLeaderData(session: Session, { wardId, role }: Follow): Pr
     await refreshSnapshot(session, { wardId, resource: 'usage', store: session.stores.usage });
 }
 
-async function refreshEverything(session: Session): Promise<void> {
-  await storeAccount(
-    session,
-    await readConsistently(session, () => callApi<Account>(session, { method: 'GET', path: '/me' })),
+/** Keyed by the stored object, so an account that was changed locally has no ETag. */
+const etagByAccount = new WeakMap<Account, string | null>();
+
+async function refreshAccount(session: Session): Promise<void> {
+  const { status, body, etag } = await readConsistently(session, () =>
+    sendSessionRequest<Account>(session, {
+      method: 'GET',
+      path: '/me',
+      etag: etagByAccount.get(getAccount(session)),
+    }),
   );
+  const account = status === 304 ? getAccount(session) : body;
+  etagByAccount.set(account, etag);
+  // Stored even when unchanged: push registration and reminders retry on each account update.
+  await storeAccount(session, account);
+}
+
+async function refreshEverything(session: Session): Promise<void> {
+  await refreshAccount(session);
   const refreshes = getAccount(session).follows.flatMap((follow) => [
     refreshContent(session, follow),
     refreshLeaderData(session, follow),
