@@ -1,12 +1,13 @@
 import { expect } from '@playwright/test';
-import { createApiUser } from '../support/apiUser';
+import { createApiUser, generateEmail } from '../support/apiUser';
 import { createSampleWardTeam, type WardTeam } from '../support/wardTeam';
 import { test as appTest } from './appTest';
 import { DISPLAY_VARIANTS, presetTextScale } from './displayVariants';
+import { getField, signInByMail } from './pageActions';
 import { listAxeViolations, listLayoutProblems } from './screenAudits';
 import { openCatalogScreen, SCREEN_CATALOG } from './screenCatalog';
 
-// No test here changes the ward, so each worker seeds it once.
+// No test here depends on what another changes, so each worker seeds it once.
 const test = appTest.extend<object, { team: WardTeam }>({
   team: [
     async ({ stack }, use) =>
@@ -38,3 +39,11 @@ for (const screen of SCREEN_CATALOG) {
     expect.soft(await listLayoutProblems(page), '200% text at 320 px').toEqual([]);
   });
 }
+
+test('the name step of a first sign-in passes axe', async ({ stack, openDevice }) => {
+  const page = await openDevice();
+  await signInByMail(page, stack.smtp, generateEmail());
+  await getField(page, 'Your name').waitFor();
+
+  expect(await listAxeViolations(page)).toEqual([]);
+});

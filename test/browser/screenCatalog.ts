@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { getButton, getField, getSheet, getText } from './pageActions';
+import { getButton, getField, getSheet, getText, openTab } from './pageActions';
 
 export interface CatalogScreen {
   name: string;
@@ -16,7 +16,7 @@ export interface CatalogScreen {
 const EDITOR = ['Continue'];
 const EDITOR_MENU = [...EDITOR, 'More actions'];
 
-/** Every screen and sheet, as it appears in the sample ward. */
+/** The screens and main sheets, as they appear in the sample ward. */
 export const SCREEN_CATALOG: CatalogScreen[] = [
   { name: 'welcome', viewer: 'stranger', path: '/', readyText: 'Send code' },
   {
@@ -35,6 +35,24 @@ export const SCREEN_CATALOG: CatalogScreen[] = [
     path: '/',
     prepare: (page, wardCode) => getField(page, 'Ward code').fill(wardCode),
     readyText: 'Follow',
+  },
+  {
+    name: 'join-ward',
+    viewer: 'newcomer',
+    path: '/health',
+    prepare: (page, wardCode) => page.goto(`/join/${wardCode}`),
+    readyText: 'Follow',
+  },
+  {
+    name: 'nearby',
+    viewer: 'newcomer',
+    path: '/',
+    prepare: async (page) => {
+      await page.context().grantPermissions(['geolocation']);
+      await page.context().setGeolocation({ latitude: -54.8, longitude: -68.3 });
+      await openTab(page, 'Nearby');
+    },
+    readyText: 'No wards within 25 km',
   },
   { name: 'create-ward', viewer: 'newcomer', path: '/create-ward', readyText: 'Create the ward' },
   { name: 'account', viewer: 'newcomer', path: '/settings/account', readyText: 'Sign out' },
@@ -130,6 +148,17 @@ export const SCREEN_CATALOG: CatalogScreen[] = [
     readyText: 'Conductor’s copy',
   },
   { name: 'templates', viewer: 'admin', path: '/lead/templates', readyText: 'Built in' },
+  {
+    name: 'template-editor',
+    viewer: 'admin',
+    path: '/lead/templates',
+    buttons: [/^Ward conference/, 'Make your own version'],
+    prepare: async (page) => {
+      await getField(page, 'Template name').fill('Our conference');
+      await getButton(page, 'Save template').click();
+    },
+    readyText: 'Title on the program',
+  },
   { name: 'ward-list', viewer: 'admin', path: '/lead/people', readyText: '60 people' },
   { name: 'person', viewer: 'admin', path: '/lead/people', buttons: [/^Adaeze/], readyText: 'History' },
   {
@@ -164,7 +193,13 @@ export const SCREEN_CATALOG: CatalogScreen[] = [
     readyText: 'Send invitation',
   },
   { name: 'ward-settings', viewer: 'admin', path: '/lead/ward', readyText: 'Ward Settings' },
-  { name: 'time-zone', viewer: 'admin', path: '/lead/ward', buttons: [/^Time zone/], readyText: 'Niue Time' },
+  {
+    name: 'time-zone',
+    viewer: 'admin',
+    path: '/lead/ward',
+    buttons: [/^Time zone/],
+    readyText: /^[\w -]+ Time$/,
+  },
   { name: 'ward-code', viewer: 'admin', path: '/lead/ward/code', readyText: 'Foyer poster' },
   {
     name: 'sole-admin',

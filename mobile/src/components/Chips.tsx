@@ -55,7 +55,7 @@ export function FilterChips<Value extends string>({ label, options, value, onCha
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isWide }) => ({
   chip: {
     minHeight: sizes.touchTarget,
     maxWidth: '100%',
@@ -68,5 +68,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   selected: { backgroundColor: colors.gradientStart, borderColor: colors.gradientStart },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
-  row: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  // A mouse can't scroll sideways, so in a wide window the chips wrap.
+  row: { gap: spacing.sm, paddingHorizontal: spacing.lg, ...(isWide && { width: '100%', flexWrap: 'wrap' }) },
 }));

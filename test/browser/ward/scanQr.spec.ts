@@ -3,6 +3,7 @@ import { toString as renderQrCode } from 'qrcode';
 import { createApiUser } from '../../support/apiUser';
 import { requireSuccess } from '../../support/wardTeam';
 import { getButton, getText, openTab } from '../pageActions';
+import { listAxeViolations } from '../screenAudits';
 import { test } from './cameraTest';
 import { createSoleAdminWard, expectHeading, expectHome } from './wardActions';
 
@@ -63,6 +64,7 @@ test('a foreign QR gets a message, and the camera stays on', async ({
 
   await expect(getText(visitor, 'That QR code isn’t a Prelude ward code.')).toBeVisible();
   await expect(visitor.locator('video')).toBeVisible();
+  expect(await listAxeViolations(visitor)).toEqual([]);
 });
 
 test('the QR of a retired code finds no ward', async ({ stack, openDevice, setCameraFrame }) => {

@@ -74,12 +74,11 @@ export function SelectField<Value extends string | number | null>({
 const useStyles = createStyles(({ colors }) => ({
   selection: { flex: 1 },
   wheelItem: { color: colors.text },
-  // TalkBack skips a view whose opacity is 0.
   transparent: {
     width: '100%',
     height: '100%',
-    opacity: 0.02,
-    color: Platform.OS === 'android' ? 'transparent' : undefined,
+    // TalkBack skips a view whose opacity is 0.
+    ...(Platform.OS === 'android' ? { opacity: 0.02, color: 'transparent' } : { opacity: 0 }),
     fontSize: TEXT_VARIANTS.body.fontSize,
   },
 }));
