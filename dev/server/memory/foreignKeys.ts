@@ -13,29 +13,17 @@ export async function cascadeWardDeletion(tables: Tables, wardId: string): Promi
   for (const program of await tables.programs.list(belongsToWard))
     await cascadeProgramDeletion(tables, program.id);
 
-  const {
-    memberships,
-    removals,
-    invites,
-    announcements,
-    people,
-    missionaries,
-    templates,
-    tombstones,
-    receipts,
-    devices,
-  } = tables;
   for (const table of [
-    memberships,
-    removals,
-    invites,
-    announcements,
-    people,
-    missionaries,
-    templates,
-    tombstones,
-    receipts,
-    devices,
+    tables.memberships,
+    tables.removals,
+    tables.invites,
+    tables.announcements,
+    tables.people,
+    tables.missionaries,
+    tables.templates,
+    tables.tombstones,
+    tables.receipts,
+    tables.devices,
   ]) {
     await table.delete(belongsToWard);
   }
