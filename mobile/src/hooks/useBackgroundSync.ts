@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { recordConnectionLoss } from '../services/api/callApi';
 import { synchronizeSession } from '../services/sync/synchronize';
 import { getSyncIntervalMs, MINIMUM_SYNC_INTERVAL_MS } from '../services/sync/syncInterval';
 import { useAdapters } from './useServices';
@@ -27,7 +28,7 @@ export function useBackgroundSync(): void {
       (appState) => appState === 'active' && startSync(),
     );
     const unsubscribeConnectivity = connectivity.onChange((isConnected) =>
-      isConnected ? startSync() : session.stores.status.setState({ isOffline: true }),
+      isConnected ? startSync() : recordConnectionLoss(session),
     );
 
     return () => {

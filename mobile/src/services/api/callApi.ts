@@ -2,18 +2,30 @@ import { NetworkError, type ApiRequest, type ApiResponse } from '../../ports/api
 import type { Session } from '../session/session';
 import { ApiRefusal, sendRequest } from './sendRequest';
 
+export function recordConnectionLoss(session: Session): void {
+  session.connectionLossCount += 1;
+  session.stores.status.setState({ isOffline: true });
+}
+
 /** Sends `request` with the session's token, and records what the result shows about the connection. */
 export async function sendSessionRequest<Body>(
   session: Session,
   request: ApiRequest,
 ): Promise<ApiResponse<Body>> {
-  const { status } = session.stores;
+  const lossCountBeforeRequest = session.connectionLossCount;
+  function recordResponse(): void {
+    // A response that was in flight during a connection loss does not show that the connection is back.
+    if (session.connectionLossCount === lossCountBeforeRequest)
+      session.stores.status.setState({ isOffline: false });
+  }
+
   try {
     const response = await sendRequest<Body>(session.api, { ...request, token: session.token });
-    status.setState({ isOffline: false });
+    recordResponse();
     return response;
   } catch (error) {
-    status.setState({ isOffline: error instanceof NetworkError });
+    if (error instanceof NetworkError) recordConnectionLoss(session);
+    else recordResponse();
     if (error instanceof ApiRefusal && error.status === 401) await session.onExpired();
     throw error;
   }

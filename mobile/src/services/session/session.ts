@@ -24,6 +24,7 @@ export interface Session extends SessionOptions {
   runFlush: CoalescingRunner;
   runRefresh: CoalescingRunner;
   acknowledgedWriteCount: number;
+  connectionLossCount: number;
   /** By record id: the revision that this device's last acknowledged save produced. */
   savedRevisions: Map<string, number>;
 }
@@ -36,6 +37,7 @@ export function createSession(options: SessionOptions): Session {
     runFlush: createCoalescingRunner(),
     runRefresh: createCoalescingRunner(),
     acknowledgedWriteCount: 0,
+    connectionLossCount: 0,
     savedRevisions: new Map(),
   };
 }

@@ -3,7 +3,7 @@ import type { Account, Follow } from '@prelude/domain/accounts/accountSchemas';
 import { NetworkError } from '../../ports/apiClient';
 import type { PersistentMap } from '../../stores/persistentMap';
 import type { Snapshot } from '../../stores/storedValues';
-import { readConsistently, sendSessionRequest } from '../api/callApi';
+import { readConsistently, recordConnectionLoss, sendSessionRequest } from '../api/callApi';
 import { getErrorMessage } from '../errors';
 import { getAccount, type Session } from '../session/session';
 import {
@@ -110,6 +110,8 @@ export function refreshCache(session: Session): Promise<void> {
       await refreshEverything(session);
       session.stores.status.setState({ refreshError: null });
     } catch (error) {
+      // A later request of this refresh may have cleared isOffline, although part of the cache is still stale.
+      if (error instanceof NetworkError) recordConnectionLoss(session);
       session.stores.status.setState({
         refreshError: error instanceof NetworkError ? null : getErrorMessage(error),
       });
