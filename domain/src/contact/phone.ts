@@ -2,9 +2,14 @@ const EXTENSION = /[\s,;(]*(?:x|ext\.?|extension|#)\s*\d+\)?$/i;
 const PHONE_NUMBER = /^(\(?\+)?[\d\s().\u2010-\u2015/-]+$/;
 // An international prefix and its code, or North America's bare "1". No other code starts with 1.
 const COUNTRY_CODE = /^\(?(\+|00|011)\D*(1|\d{1,3})|^1\b/;
+// Codes 670 to 699, such as Tonga's and Samoa's, whose national numbers can have five digits.
+const PACIFIC_COUNTRY_CODE = /^\(?(\+|00|011)\D*6[7-9]\d/;
 const ALTERNATE_ENDING = /\/\s*\d{1,3}$/;
+// An area code this long starts with the trunk prefix 0, so these digits are a whole number.
+const SHORT_NUMBER_BEFORE_SLASH = /^[1-9]\d{4,5}\s*\//;
 // Contacts apps wrap a copied number in these invisible direction marks.
 const DIRECTION_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const MIN_PACIFIC_DIGIT_COUNT = 5;
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
 
@@ -14,12 +19,13 @@ function extractDigits(text: string): string {
 
 /** True for "555-0101 555-0102" and "555-0101/02", whose digits would otherwise pass as one number. */
 function hasSecondNumber(text: string): boolean {
-  if (ALTERNATE_ENDING.test(text)) return true;
+  if (ALTERNATE_ENDING.test(text) || SHORT_NUMBER_BEFORE_SLASH.test(text)) return true;
+  const minDigitCount = PACIFIC_COUNTRY_CODE.test(text) ? MIN_PACIFIC_DIGIT_COUNT : MIN_DIGIT_COUNT;
   const nationalNumber = text.replace(COUNTRY_CODE, '');
   return Array.from(nationalNumber.matchAll(/\D/g)).some(({ index }) => {
-    if (extractDigits(nationalNumber.slice(0, index)).length < MIN_DIGIT_COUNT) return false;
+    if (extractDigits(nationalNumber.slice(0, index)).length < minDigitCount) return false;
     return (
-      nationalNumber[index] === '/' || extractDigits(nationalNumber.slice(index)).length >= MIN_DIGIT_COUNT
+      nationalNumber[index] === '/' || extractDigits(nationalNumber.slice(index)).length >= minDigitCount
     );
   });
 }
