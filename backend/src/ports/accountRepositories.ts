@@ -1,3 +1,5 @@
+import type { StoredFollow } from './wardRepositories';
+
 export interface StoredUser {
   id: string;
   email: string;
@@ -22,8 +24,18 @@ export interface StoredSession {
   lastUsedAt: Date;
 }
 
+export interface SessionAccount {
+  session: StoredSession;
+  user: StoredUser;
+  /** Oldest first. */
+  follows: StoredFollow[];
+  hasPendingInvites: boolean;
+}
+
 export interface SessionRepository {
   find(tokenHash: string): Promise<StoredSession | undefined>;
+  /** Session, user and follows in one query: every refresh of the app reads them. */
+  findAccount(tokenHash: string): Promise<SessionAccount | undefined>;
   insert(session: StoredSession): Promise<void>;
   setLastUsedAt(tokenHash: string, lastUsedAt: Date): Promise<void>;
   /** Cascades to the session's devices. */

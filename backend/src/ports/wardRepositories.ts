@@ -5,9 +5,13 @@ import type { BoundingBox } from '@prelude/domain/wards/distance';
 import type { WardSettings } from '@prelude/domain/wards/wardSchemas';
 import type { StoredSession, StoredUser } from './accountRepositories';
 
-export interface StoredWard extends WardSettings {
+/** The columns of a ward that a reply can hold. */
+export interface WardDetails extends WardSettings {
   id: string;
   code: string;
+}
+
+export interface StoredWard extends WardDetails {
   createdBy: string | null;
   /** Changes with anything that members read. */
   contentVersion: string;
@@ -52,6 +56,11 @@ export interface StoredMembership extends MembershipKey, RoleAssignment {
   lastViewedProgramId: string | null;
   lastViewedAt: Date | null;
   notificationChoices: NotificationChoices | null;
+}
+
+export interface StoredFollow {
+  membership: Omit<StoredMembership, keyof MembershipKey | 'joinedAt'>;
+  ward: WardDetails;
 }
 
 export interface MembershipRepository {

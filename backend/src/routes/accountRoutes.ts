@@ -1,28 +1,16 @@
-import { hash } from 'node:crypto';
 import { accountSchema, profileSchema } from '@prelude/domain/accounts/accountSchemas';
 import { wardPreviewSchema } from '@prelude/domain/wards/wardSchemas';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { deleteAccount, listSoleAdminWards } from '../services/accounts/accountDeletion';
-import { getAccount, renameAccount } from '../services/accounts/profile';
+import { renameAccount } from '../services/accounts/profile';
 import { revokeSession } from '../services/accounts/sessions';
-import { noContent, notModified } from './routeSchemas';
+import { noContent } from './routeSchemas';
 
 export const accountRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post('/auth/sign-out', { schema: { response: noContent } }, async ({ caller }, reply) => {
     await revokeSession(caller);
     return reply.status(204).send();
   });
-
-  app.get(
-    '/me',
-    { schema: { response: { 200: accountSchema, ...notModified } } },
-    async ({ caller, headers }, reply) => {
-      const account = await getAccount(caller);
-      const etag = `W/"${hash('sha1', JSON.stringify(account), 'base64url')}"`;
-      reply.header('etag', etag);
-      return headers['if-none-match'] === etag ? reply.status(304).send(undefined) : account;
-    },
-  );
 
   app.patch(
     '/me',

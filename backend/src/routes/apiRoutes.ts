@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import type { FastifyPluginAsync } from 'fastify';
 import { ignoreEmptyBody } from '../middlewares/ignoreEmptyBody';
 import { requireSession } from '../middlewares/requireSession';
+import { accountReadRoute } from './accountReadRoute';
 import { accountRoutes } from './accountRoutes';
 import { announcementRoutes } from './announcementRoutes';
 import { deviceRoutes } from './deviceRoutes';
@@ -32,6 +33,7 @@ const uncachedRoutes: FastifyPluginAsync = async (app) => {
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(openRoutes);
   await app.register(signInRoutes);
+  await app.register(accountReadRoute);
   await app.register(wardAdminReadRoutes);
   await app.register(sessionRoutes);
 };

@@ -6,7 +6,10 @@ export const idParams = z.object({ id: idSchema });
 
 export const noContent = { 204: z.undefined().describe('Done') };
 
-export const notModified = { 304: z.undefined().describe('Unchanged since the ETag in If-None-Match') };
+/** A read with an ETag serializes its own body, so `schema` only documents the reply. */
+export function documentConditionalReply(schema: z.ZodType): Record<number, z.ZodType> {
+  return { 200: schema, 304: z.undefined().describe('Unchanged since the ETag in If-None-Match') };
+}
 
 export const pageLimitSchema = z.coerce.number().int().min(1).max(LIMITS.pageSize).default(LIMITS.pageSize);
 

@@ -25,7 +25,7 @@ import {
 } from '../services/programs/programReads';
 import { loadWardContent, loadWardUsage, loadWardWorkspace } from '../services/wards/snapshots';
 import { createForbiddenError, type WardReader } from '../services/wards/wardAccess';
-import { idParams, pageLimitSchema } from './routeSchemas';
+import { documentConditionalReply, idParams, pageLimitSchema } from './routeSchemas';
 
 const MINIMUM_ID = '00000000-0000-0000-0000-000000000000';
 
@@ -42,11 +42,6 @@ const announcementsQuery = z.object({
 });
 const programInAnyView = z.union([programSchema, workingProgramSchema]);
 
-/** Cached reads send bytes, so `schema` only documents the reply. */
-function documentReply(schema: z.ZodType): Record<number, z.ZodType> {
-  return { 200: schema };
-}
-
 function assertCanReadWorkingCopies({ role }: WardReader): void {
   if (!includesRole(role, 'editor')) throw createForbiddenError('editor');
 }
@@ -61,7 +56,7 @@ export const wardReadRoutes: FastifyPluginAsyncZod = async (app) => {
     replySchema: z.ZodType<Body>,
     loadBody: (reader: WardReader) => Promise<Body>,
   ) {
-    const schema = { params: idParams, response: documentReply(replySchema) };
+    const schema = { params: idParams, response: documentConditionalReply(replySchema) };
     app.get(url, { schema, preHandler: requireWardRole(minimumRole) }, (request, reply) =>
       sendCached(request, reply, scope, loadBody),
     );
@@ -83,7 +78,7 @@ export const wardReadRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         params: idParams,
         querystring: programsQuery,
-        response: documentReply(programInAnyView.array()),
+        response: documentConditionalReply(programInAnyView.array()),
       },
     },
     (request, reply) => {
@@ -102,7 +97,7 @@ export const wardReadRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         params: idParams.extend({ programId: idSchema }),
         querystring: viewQuery,
-        response: documentReply(programInAnyView),
+        response: documentConditionalReply(programInAnyView),
       },
     },
     (request, reply) => {
@@ -122,7 +117,7 @@ export const wardReadRoutes: FastifyPluginAsyncZod = async (app) => {
       schema: {
         params: idParams,
         querystring: announcementsQuery,
-        response: documentReply(announcementSchema.array()),
+        response: documentConditionalReply(announcementSchema.array()),
       },
     },
     (request, reply) => {

@@ -4,6 +4,7 @@ import type { Tables } from './tables';
 
 export function createAccountRepositories(
   tables: Tables,
+  { memberships, invites }: Pick<Repositories, 'memberships' | 'invites'>,
 ): Pick<Repositories, 'users' | 'sessions' | 'signInCodes' | 'rateEvents'> {
   const { users, sessions, signInCodes, rateEvents, devices } = tables;
   const findUser = (userId: string) => users.find((row) => row.id === userId);
@@ -18,6 +19,14 @@ export function createAccountRepositories(
     },
     sessions: {
       find: (tokenHash) => sessions.find((row) => row.tokenHash === tokenHash),
+      async findAccount(tokenHash) {
+        const session = await this.find(tokenHash);
+        const user = session && (await findUser(session.userId));
+        if (!session || !user) return undefined;
+        const follows = await memberships.listByUser(user.id);
+        const pendingInvites = await invites.listPendingByEmail(user.email);
+        return { session, user, follows, hasPendingInvites: pendingInvites.length > 0 };
+      },
       insert: (session) => sessions.insert(session),
       setLastUsedAt: (tokenHash, lastUsedAt) =>
         sessions.update((row) => row.tokenHash === tokenHash, { lastUsedAt }),

@@ -7,9 +7,10 @@ import { copyTables, createTables, type Tables } from './tables';
 import { createWardRepositories } from './wardRepositories';
 
 function createRepositories(tables: Tables): Repositories {
+  const wardRepositories = createWardRepositories(tables);
   return {
-    ...createAccountRepositories(tables),
-    ...createWardRepositories(tables),
+    ...createAccountRepositories(tables, wardRepositories),
+    ...wardRepositories,
     ...createProgramRepositories(tables),
     ...createRecordRepositories(tables),
     ...createPushRepositories(tables),

@@ -24,6 +24,13 @@ describeOnEachStore('sessions', (test) => {
     expect((await member.get('/me')).status).toBe(200);
   });
 
+  test('reading the account extends the session', async ({ api, member }) => {
+    advanceClock(api, 89 * DAY_MS);
+    await member.get('/me');
+    advanceClock(api, 89 * DAY_MS);
+    expect((await member.get('/me')).status).toBe(200);
+  });
+
   test('sign-out revokes only the session that sent it', async ({ api, nonMember }) => {
     const otherSession = await createApiUser(api, 'Pat Reader', nonMember.email);
     await nonMember.post('/auth/sign-out');

@@ -7,6 +7,7 @@ import type {
   UserRepository,
 } from '../../../src/ports/accountRepositories';
 import { rateEvents, sessions, signInCodes, users } from '../schema/accountTables';
+import { createAccountLoader } from './accountLoader';
 import { buildOnFirstUse, takeFirst } from './queryHelpers';
 
 export function createUserRepository(db: NodePgDatabase): UserRepository {
@@ -34,8 +35,18 @@ export function createSessionRepository(db: NodePgDatabase): SessionRepository {
       .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
       .prepare('find_session'),
   );
+  const getAccountLoader = buildOnFirstUse(() => createAccountLoader(db));
   return {
     find: (tokenHash) => takeFirst(getFindQuery().execute({ tokenHash })),
+    async findAccount(tokenHash) {
+      const rows = await getAccountLoader().load(tokenHash);
+      if (!rows[0]) return undefined;
+      const { session, user, hasPendingInvites } = rows[0];
+      const follows = rows.flatMap(({ membership, ward }) =>
+        membership && ward ? { membership, ward } : [],
+      );
+      return { session, user, follows, hasPendingInvites };
+    },
     async insert(session) {
       await db.insert(sessions).values(session);
     },

@@ -10,7 +10,7 @@ export function createWardRepository(db: NodePgDatabase): WardRepository {
   return {
     find: (wardId) => takeFirst(db.select().from(wards).where(eq(wards.id, wardId))),
     findByCode: (code) => takeFirst(db.select().from(wards).where(eq(wards.code, code))),
-    findAccess: (tokenHash, wardId) => getAccessLoader().load({ tokenHash, wardId }),
+    findAccess: (tokenHash, wardId) => takeFirst(getAccessLoader().load({ tokenHash, wardId })),
     lock: (wardId) => takeFirst(db.select().from(wards).where(eq(wards.id, wardId)).for('no key update')),
     lockShared: (wardId) => takeFirst(db.select().from(wards).where(eq(wards.id, wardId)).for('share')),
     listWithin: ({ west, south, east, north }) =>

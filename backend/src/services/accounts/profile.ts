@@ -1,14 +1,26 @@
 import type { Account } from '@prelude/domain/accounts/accountSchemas';
-import type { StoredUser } from '../../ports/accountRepositories';
+import type { SessionAccount, StoredUser } from '../../ports/accountRepositories';
 import type { Repositories } from '../../ports/database';
-import type { Caller } from '../context';
+import type { Caller, ServiceContext } from '../context';
 import { toFollow, toInvite } from '../wards/wardReplies';
 import { markContentChanged } from '../wards/wardVersions';
-import { createSignInRequiredError } from './sessions';
+import { createSignInRequiredError, renewSession } from './sessions';
 
-export async function loadAccount(repositories: Repositories, user: StoredUser, now: Date): Promise<Account> {
-  const follows = await repositories.memberships.listByUser(user.id);
-  const invites = await repositories.invites.listPendingByEmail(user.email);
+export async function findSessionAccount(
+  { sessions }: Repositories,
+  tokenHash: string,
+): Promise<SessionAccount> {
+  const sessionAccount = await sessions.findAccount(tokenHash);
+  if (!sessionAccount) throw createSignInRequiredError();
+  return sessionAccount;
+}
+
+export async function loadAccount(
+  repositories: Repositories,
+  { user, follows, hasPendingInvites }: SessionAccount,
+  now: Date,
+): Promise<Account> {
+  const invites = hasPendingInvites ? await repositories.invites.listPendingByEmail(user.email) : [];
   return {
     ...user,
     createdAt: user.createdAt.toISOString(),
@@ -25,11 +37,12 @@ export async function lockUser({ users }: Repositories, userId: string): Promise
   return user;
 }
 
-export async function getAccount(caller: Caller): Promise<Account> {
-  const { repositories } = caller.database;
-  const user = await repositories.users.find(caller.userId);
-  if (!user) throw createSignInRequiredError();
-  return loadAccount(repositories, user, caller.getNow());
+/** Throws a 401 unless `tokenHash` names a live session. */
+export async function getAccount(context: ServiceContext, tokenHash: string): Promise<Account> {
+  const { repositories } = context.database;
+  const sessionAccount = await findSessionAccount(repositories, tokenHash);
+  await renewSession(context, sessionAccount.session);
+  return loadAccount(repositories, sessionAccount, context.getNow());
 }
 
 export async function renameAccount(caller: Caller, displayName: string): Promise<Account> {
@@ -40,5 +53,5 @@ export async function renameAccount(caller: Caller, displayName: string): Promis
     const wardIds = new Set(announcements.map(({ wardId }) => wardId).sort());
     for (const wardId of wardIds) await markContentChanged(repositories, wardId);
   });
-  return getAccount(caller);
+  return getAccount(caller, caller.tokenHash);
 }

@@ -7,7 +7,7 @@ import { addDuration, MINUTE_MS } from '../durations';
 import { composeSignInMail } from '../mail/mailMessages';
 import { RefusalError } from '../refusalError';
 import { computeHmac, hashToken } from './hashing';
-import { loadAccount } from './profile';
+import { findSessionAccount, loadAccount } from './profile';
 import { createQuota } from './quotas';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
@@ -85,8 +85,10 @@ export async function grantSession(
 ): Promise<SessionGrant> {
   const user = await findOrInsertUser(repositories, email, now);
   const token = randomBytes(32).toString('base64url');
-  await repositories.sessions.insert({ tokenHash: hashToken(token), userId: user.id, lastUsedAt: now });
-  return { token, user: await loadAccount(repositories, user, now) };
+  const tokenHash = hashToken(token);
+  await repositories.sessions.insert({ tokenHash, userId: user.id, lastUsedAt: now });
+  const sessionAccount = await findSessionAccount(repositories, tokenHash);
+  return { token, user: await loadAccount(repositories, sessionAccount, now) };
 }
 
 export async function verifySignInCode(

@@ -3,13 +3,13 @@ import type { Role } from '@prelude/domain/access/roles';
 import type { Follow } from '@prelude/domain/accounts/accountSchemas';
 import type { Ward, WardPreview } from '@prelude/domain/wards/wardSchemas';
 import type { StoredUser } from '../../ports/accountRepositories';
-import type { StoredInvite, StoredMembership, StoredWard } from '../../ports/wardRepositories';
+import type { StoredFollow, StoredInvite, StoredMembership, WardDetails } from '../../ports/wardRepositories';
 
-export function toWardPreview({ id, name, meetingWeekday, meetingTime, timeZone }: StoredWard): WardPreview {
+export function toWardPreview({ id, name, meetingWeekday, meetingTime, timeZone }: WardDetails): WardPreview {
   return { id, name, meetingWeekday, meetingTime, timeZone };
 }
 
-export function toWard(ward: StoredWard, viewerRole: Role): Ward {
+export function toWard(ward: WardDetails, viewerRole: Role): Ward {
   return {
     ...toWardPreview(ward),
     lat: ward.lat,
@@ -19,7 +19,7 @@ export function toWard(ward: StoredWard, viewerRole: Role): Ward {
   };
 }
 
-export function toFollow(membership: StoredMembership, ward: StoredWard): Follow {
+export function toFollow(membership: StoredFollow['membership'], ward: WardDetails): Follow {
   return {
     wardId: ward.id,
     ward: toWard(ward, membership.role),
