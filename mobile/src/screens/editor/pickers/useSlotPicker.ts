@@ -20,7 +20,6 @@ import type { PickerInput, PickerModel } from './pickerModel';
 interface SlotPickerOptions extends Pick<ContentEditorProps, 'content' | 'onChange'> {
   programId: string;
   slot: Slot;
-  input: PickerInput;
   onChosen: () => void;
 }
 
@@ -29,9 +28,8 @@ export function useSlotPicker({
   content,
   onChange,
   slot,
-  input,
   onChosen,
-}: SlotPickerOptions): PickerModel {
+}: SlotPickerOptions): (input: PickerInput) => PickerModel {
   const { today } = useWard();
   const { createId } = useAdapters();
   const writer = useRecordWriter();
@@ -70,16 +68,23 @@ export function useSlotPicker({
     });
   }
 
-  const model = isHymnType(part)
-    ? buildHymnPicker({ input, history, isSacramentSlot: part === 'sacramentHymn', onChoose: fillSlot })
-    : buildPersonPicker({
-        input,
-        part,
-        candidates,
-        history,
-        onChoose: choosePerson,
-        onAddToWardList: addToWardList,
-      });
-  const filledSlotOptions = input.query.trim() === '' ? buildFilledSlotOptions(content, slot, fillSlot) : [];
-  return { ...model, options: [...filledSlotOptions, ...model.options], error: writer.error ?? model.error };
+  return function buildPicker(input) {
+    const model = isHymnType(part)
+      ? buildHymnPicker({ input, history, isSacramentSlot: part === 'sacramentHymn', onChoose: fillSlot })
+      : buildPersonPicker({
+          input,
+          part,
+          candidates,
+          history,
+          onChoose: choosePerson,
+          onAddToWardList: addToWardList,
+        });
+    const filledSlotOptions =
+      input.query.trim() === '' ? buildFilledSlotOptions(content, slot, fillSlot) : [];
+    return {
+      ...model,
+      options: [...filledSlotOptions, ...model.options],
+      error: writer.error ?? model.error,
+    };
+  };
 }
