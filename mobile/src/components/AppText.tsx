@@ -2,7 +2,6 @@ import { Text, type TextProps, type TextStyle } from 'react-native';
 import { createStyles } from '../theme/createStyles';
 import type { TextColor } from '../theme/palettes';
 import { scaleTextStyle, TEXT_VARIANTS, type TextVariant } from '../theme/textStyles';
-import { useTheme } from '../theme/ThemeProvider';
 
 export interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -17,15 +16,27 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const styles = useStyles();
   const variantStyles = useVariantStyles();
   return (
     <Text
       {...textProps}
-      style={[variantStyles[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[variantStyles[variant], styles[color], isCentered && styles.centered, style]}
     />
   );
 }
+
+// Not inline: react-native-web compiles an inline style again on every render.
+const useStyles = createStyles(({ colors }) => ({
+  text: { color: colors.text },
+  soft: { color: colors.soft },
+  onBrand: { color: colors.onBrand },
+  accent: { color: colors.accent },
+  success: { color: colors.success },
+  warning: { color: colors.warning },
+  danger: { color: colors.danger },
+  centered: { textAlign: 'center' },
+}));
 
 const useVariantStyles = createStyles(({ textScale }): Record<string, TextStyle> => {
   const variants = Object.keys(TEXT_VARIANTS) as TextVariant[];

@@ -6,6 +6,7 @@ import { sizes, spacing } from '../theme/tokens';
 import { AppText } from './AppText';
 import { Badge, type BadgeProps } from './Badge';
 import { Icon, type IconName } from './Icon';
+import { NumberTile } from './Tile';
 import { Touchable } from './Touchable';
 
 interface ListRowProps {
@@ -17,11 +18,13 @@ interface ListRowProps {
   icon?: IconName;
   /** Takes the place of `icon`. */
   leading?: ReactNode;
+  /** Shown on a tile in place of `icon`. Unlike `leading`, it is part of the button and of its name. */
+  number?: number | null;
   badge?: BadgeProps | null;
   /** A pressable row shows a chevron unless this is another icon or null. */
   trailingIcon?: IconName | null;
   onPress?: () => void;
-  /** Must contain the caption, title, details and badge, in that order, for voice control. */
+  /** Must contain the number, caption, title, details and badge, in that order, for voice control. */
   accessibleName?: string;
 }
 
@@ -36,8 +39,8 @@ function RowText({ title, caption, details = [], titleColor }: ListRowProps) {
       <AppText variant="strong" color={titleColor}>
         {title}
       </AppText>
-      {details.filter(Boolean).map((detail) => (
-        <AppText key={detail} variant="detail" color="soft">
+      {details.filter(Boolean).map((detail, index) => (
+        <AppText key={index} variant="detail" color="soft">
           {detail}
         </AppText>
       ))}
@@ -46,13 +49,26 @@ function RowText({ title, caption, details = [], titleColor }: ListRowProps) {
 }
 
 export function ListRow(props: ListRowProps) {
-  const { title, caption, details = [], titleColor, icon, leading, badge, onPress, accessibleName } = props;
+  const {
+    title,
+    caption,
+    details = [],
+    titleColor,
+    icon,
+    leading,
+    number,
+    badge,
+    onPress,
+    accessibleName,
+  } = props;
   const { trailingIcon = onPress && 'chevron-forward' } = props;
   const { isCompact } = useTheme();
+  const hasNumber = typeof number === 'number';
 
   const content = (
     <>
-      {!leading && icon && (
+      {hasNumber && <NumberTile value={number} />}
+      {!leading && !hasNumber && icon && (
         <View style={!isCompact && styles.iconCell}>
           <Icon name={icon} color={titleColor === 'danger' ? 'danger' : 'accent'} />
         </View>
@@ -80,7 +96,8 @@ export function ListRow(props: ListRowProps) {
         {content}
       </View>
     );
-  const label = accessibleName ?? [caption, title, ...details, badge?.label].filter(Boolean).join(', ');
+  const label =
+    accessibleName ?? [number, caption, title, ...details, badge?.label].filter(Boolean).join(', ');
   return (
     <View style={styles.pressableRow}>
       {/* It takes presses too, but is outside the button: a button's name must contain all of its visible text. */}

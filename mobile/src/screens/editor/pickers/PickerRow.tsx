@@ -1,7 +1,7 @@
 import type { UsageNote } from '@prelude/domain/programs/usageHistory';
 import { memo } from 'react';
 import { ListRow } from '../../../components/ListRow';
-import { Avatar, NumberTile } from '../../../components/Tile';
+import { Avatar } from '../../../components/Tile';
 import type { PickerOption } from './pickerModel';
 
 interface PickerRowProps extends UsageNote, Pick<PickerOption, 'title' | 'hymnNumber' | 'icon'> {
@@ -12,15 +12,14 @@ interface PickerRowProps extends UsageNote, Pick<PickerOption, 'title' | 'hymnNu
 /** Its props are primitives, so a keystroke renders only the rows that it changes. */
 export const PickerRow = memo(function PickerRow(props: PickerRowProps) {
   const { title, hymnNumber, icon, summary, flag, index, onChoose } = props;
-  const avatar = icon ? undefined : <Avatar name={title} />;
   return (
     <ListRow
+      number={hymnNumber}
       icon={icon}
-      leading={hymnNumber ? <NumberTile value={hymnNumber} /> : avatar}
+      leading={icon ? undefined : <Avatar name={title} />}
       title={title}
       details={[summary]}
       badge={flag ? { label: flag, tone: 'warning' } : null}
-      accessibleName={[hymnNumber, title, summary, flag].filter(Boolean).join(', ')}
       trailingIcon={null}
       onPress={() => onChoose(index)}
     />
