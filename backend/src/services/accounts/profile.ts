@@ -22,7 +22,9 @@ export async function loadAccount(
 ): Promise<Account> {
   const invites = hasPendingInvites ? await repositories.invites.listPendingByEmail(user.email) : [];
   return {
-    ...user,
+    id: user.id,
+    email: user.email,
+    displayName: user.displayName,
     createdAt: user.createdAt.toISOString(),
     follows: follows.map(({ membership, ward }) => toFollow(membership, ward)),
     invites: invites

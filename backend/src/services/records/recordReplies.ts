@@ -8,7 +8,8 @@ export function toRecordReply<Stored extends StoredRecord>({
   savedBy: _savedBy,
   ...fields
 }: Stored) {
-  return { ...fields, updatedAt: savedAt.toISOString() };
+  // In Node 20, an object literal that adds fields after a leading spread is several times slower.
+  return { updatedAt: savedAt.toISOString(), ...fields };
 }
 
 const nameCollator = new Intl.Collator('en');

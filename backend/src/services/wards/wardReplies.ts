@@ -11,11 +11,11 @@ export function toWardPreview({ id, name, meetingWeekday, meetingTime, timeZone 
 
 export function toWard(ward: WardDetails, viewerRole: Role): Ward {
   return {
-    ...toWardPreview(ward),
     lat: ward.lat,
     lng: ward.lng,
     hymnUrlPattern: ward.hymnUrlPattern,
     code: viewerRole === 'admin' ? ward.code : null,
+    ...toWardPreview(ward),
   };
 }
 
