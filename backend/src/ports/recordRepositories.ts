@@ -101,6 +101,8 @@ export interface StoredAnnouncement extends StoredRecord, Omit<AnnouncementConte
   publishedAt: Date | null;
 }
 
+export type AnnouncementCursor = Pick<StoredAnnouncement, 'startsAt' | 'id'>;
+
 export interface AnnouncementQuery {
   /** A row matches if it has one of `statuses`, or is unpublished and was written by `authorId`. */
   statuses: AnnouncementStatus[];
@@ -108,12 +110,12 @@ export interface AnnouncementQuery {
   /** Both bounds apply to `endsAt`, or to `startsAt` where there is no end. */
   endsOnOrAfter?: Date;
   endsBefore?: Date;
-  cursor?: Pick<StoredAnnouncement, 'startsAt' | 'id'>;
+  cursor?: AnnouncementCursor;
   limit: number;
 }
 
 export interface AnnouncementRepository extends RecordRepository<StoredAnnouncement> {
-  /** Sorted by `startsAt`, then `id`, both descending. */
+  /** Sorted by compareNewestFirst. */
   list(
     wardId: string,
     query: AnnouncementQuery,

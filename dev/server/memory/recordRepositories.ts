@@ -1,3 +1,4 @@
+import { compareNewestFirst } from '@prelude/backend/src/ports/announcementOrder';
 import type { Repositories } from '@prelude/backend/src/ports/database';
 import type {
   AnnouncementQuery,
@@ -6,8 +7,6 @@ import type {
   StoredRecord,
 } from '@prelude/backend/src/ports/recordRepositories';
 import { joinById, type Table, type Tables } from './tables';
-
-type Cursor = NonNullable<AnnouncementQuery['cursor']>;
 
 export function createRecordRepository<Stored extends StoredRecord>(
   table: Table<Stored>,
@@ -20,10 +19,6 @@ export function createRecordRepository<Stored extends StoredRecord>(
     update: (record) => table.update((row) => row.id === record.id, record),
     delete: (id) => table.delete((row) => row.id === id),
   };
-}
-
-function compareNewestFirst(left: Cursor, right: Cursor): number {
-  return right.startsAt.getTime() - left.startsAt.getTime() || right.id.localeCompare(left.id);
 }
 
 function matchesQuery(

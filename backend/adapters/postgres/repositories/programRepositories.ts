@@ -1,9 +1,6 @@
-import { compareByDate } from '@prelude/domain/time/calendarDate';
-import { and, asc, desc, eq, getTableColumns, gte, isNull, lt, notExists, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, isNull, lt, notExists, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { PgSelect } from 'drizzle-orm/pg-core';
 import type {
-  DateRange,
   ProgramRepository,
   PublicationRepository,
   RevisionRepository,
@@ -11,34 +8,14 @@ import type {
 } from '../../../src/ports/recordRepositories';
 import { users } from '../schema/accountTables';
 import { programRevisions, programs, publications } from '../schema/programTables';
+import { createDateRangeLoader } from './dateRangeLoader';
 import { equalsAny } from './queryHelpers';
 import { createRecordRepository } from './recordRepositories';
-
-function applyDateRange<Query extends PgSelect>(
-  query: Query,
-  table: typeof programs | typeof publications,
-  wardId: string,
-  { from, before, limit }: DateRange,
-) {
-  return query
-    .where(
-      and(
-        eq(table.wardId, wardId),
-        from ? gte(table.date, from) : undefined,
-        before ? lt(table.date, before) : undefined,
-      ),
-    )
-    .orderBy(from ? asc(table.date) : desc(table.date))
-    .limit(limit);
-}
 
 export function createProgramRepository(db: NodePgDatabase): ProgramRepository {
   return {
     ...createRecordRepository<StoredProgram>(db, programs),
-    async listByDate(wardId, range) {
-      const rows = await applyDateRange(db.select().from(programs).$dynamic(), programs, wardId, range);
-      return rows.sort(compareByDate);
-    },
+    listByDate: createDateRangeLoader(db, programs),
     listWardsSavedBy: (userId) =>
       db.selectDistinct({ wardId: programs.wardId }).from(programs).where(eq(programs.savedBy, userId)),
     listSoleAuthorDrafts(userId) {
@@ -65,15 +42,7 @@ export function createPublicationRepository(db: NodePgDatabase): PublicationRepo
   return {
     findMany: (programIds) =>
       db.select().from(publications).where(equalsAny(publications.programId, programIds)),
-    async listByDate(wardId, range) {
-      const rows = await applyDateRange(
-        db.select().from(publications).$dynamic(),
-        publications,
-        wardId,
-        range,
-      );
-      return rows.sort(compareByDate);
-    },
+    listByDate: createDateRangeLoader(db, publications),
     async upsert(publication) {
       await db
         .insert(publications)

@@ -1,4 +1,4 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, getTableName, lt, sql } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import type {
@@ -9,6 +9,7 @@ import type {
 } from '../../../src/ports/recordRepositories';
 import { tombstones, writeReceipts } from '../schema/recordTables';
 import { equalsAny, takeFirst } from './queryHelpers';
+import { createWardRowLoader } from './wardRowLoader';
 
 type RecordTable = PgTable & { id: PgColumn; wardId: PgColumn };
 
@@ -18,9 +19,12 @@ export function createRecordRepository<Stored extends StoredRecord>(
 ): RecordRepository<Stored> {
   // Drizzle cannot infer rows from a generic table. The parameter's type is what makes the casts below safe.
   const table: RecordTable = typedTable;
+  const loadRows = createWardRowLoader(db, `list_all_${getTableName(table)}`, (wardId) =>
+    db.select().from(table).where(eq(table.wardId, wardId)),
+  );
   return {
     findMany: async (ids) => (await db.select().from(table).where(equalsAny(table.id, ids))) as Stored[],
-    listByWard: async (wardId) => (await db.select().from(table).where(eq(table.wardId, wardId))) as Stored[],
+    listByWard: async (wardId) => (await loadRows(wardId)) as Stored[],
     countByWard: (wardId) => db.$count(table, eq(table.wardId, wardId)),
     async insertMany(records) {
       await db.insert(table).values(records);
