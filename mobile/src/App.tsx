@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { Appearance, Platform } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { AfterFirstPaint } from './components/AfterFirstPaint';
 import { OverlayHost } from './components/overlays/OverlayHost';
 import { ToastHost } from './components/overlays/toasts';
 import { CrashBoundary } from './components/states/CrashBoundary';
@@ -55,7 +56,10 @@ export function App({ services }: { services: AppServices }) {
             )}
             <OverlayHost />
           </CrashBoundary>
-          <ToastHost />
+          {/* Its mount animation forces a second render, which would run every effect before the first paint. */}
+          <AfterFirstPaint>
+            <ToastHost />
+          </AfterFirstPaint>
         </ThemeProvider>
       </SafeAreaProvider>
     </ServicesContext>

@@ -1,4 +1,5 @@
-import { useDeferredValue, useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent } from 'react';
+import { AfterFirstPaint } from '../../components/AfterFirstPaint';
 import { ScrollScreen } from '../../components/layouts/ScrollScreen';
 import { useManualSync } from '../../hooks/useBackgroundSync';
 import type { TabScreenProps } from '../../navigation/routes';
@@ -15,8 +16,6 @@ import { WeekPage } from './WeekPage';
 export function ProgramScreen({ route, navigation }: TabScreenProps<'Program'>) {
   const syncNow = useManualSync();
   const selection = useWeekSelection();
-  // What is under the program starts off screen, so the program does not wait for it to render.
-  const isFirstPaintDone = useDeferredValue(true, false);
 
   const showRequestedWeek = useEffectEvent(() => {
     selection.showWeek(route.params?.programId);
@@ -33,13 +32,11 @@ export function ProgramScreen({ route, navigation }: TabScreenProps<'Program'>) 
       <InviteCards />
       <SnapshotGate snapshot="content">
         <WeekPage selection={selection} />
-        {isFirstPaintDone && (
-          <>
-            <NotificationOffer />
-            <ComingAnnouncements />
-            <MissionaryHighlights />
-          </>
-        )}
+        <AfterFirstPaint>
+          <NotificationOffer />
+          <ComingAnnouncements />
+          <MissionaryHighlights />
+        </AfterFirstPaint>
       </SnapshotGate>
     </ScrollScreen>
   );
