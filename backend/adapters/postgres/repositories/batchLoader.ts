@@ -18,14 +18,15 @@ export function getKeyColumn(field: string): SQL {
   return sql`batch_key.${sql.identifier(field)}`;
 }
 
-/** Answers all the calls of one event-loop turn with one `executeBatch`. It caches nothing. */
+/** Answers the calls of one event-loop turn with one `executeBatch` per `maxBatchSize` keys. It caches nothing. */
 export function createBatchLoader<Key, Row extends { keyIndex: number }>(
   executeBatch: (keys: readonly Key[]) => Promise<Row[]>,
+  maxBatchSize = Infinity,
 ): DataLoader<Key, Row[]> {
   async function loadBatch(keys: readonly Key[]): Promise<Row[][]> {
     const rowsByKeyIndex = keys.map((): Row[] => []);
     for (const row of await executeBatch(keys)) rowsByKeyIndex[row.keyIndex]?.push(row);
     return rowsByKeyIndex;
   }
-  return new DataLoader(loadBatch, { cache: false, batchScheduleFn: setImmediate });
+  return new DataLoader(loadBatch, { cache: false, batchScheduleFn: setImmediate, maxBatchSize });
 }

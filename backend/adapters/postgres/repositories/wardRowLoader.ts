@@ -3,12 +3,15 @@ import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import { createBatchLoader, getKeyColumn, KEY_INDEX, unnestKeys } from './batchLoader';
 import { buildOnFirstUse } from './queryHelpers';
 
+/** A batch's rows are all in memory at once, and one ward's can take megabytes. */
+const MAX_WARDS_PER_BATCH = 5;
+
 type WardQuery<Row> = PromiseLike<Row[]> & { as(alias: 'row'): Subquery<'row'> };
 type PlaceholderValues = Record<string, unknown>;
 
 /**
  * Prepares `selectRows`, a query for one ward, as a statement for many wards.
- * Concurrent calls that differ only in `wardId` share one round trip, as after a restart or at midnight.
+ * Concurrent calls that differ only in `wardId` share round trips, as after a restart or at midnight.
  * The rows come back in no guaranteed order.
  */
 export function createWardRowLoader<Row>(
@@ -31,7 +34,7 @@ export function createWardRowLoader<Row>(
       const results = await getQuery().execute({ wardId: wardIds, ...values });
       // Drizzle cannot infer rows from a generic subquery. The type of `selectRows` makes the cast safe.
       return results.map(({ key, row }) => ({ keyIndex: key.index, row: row as Row }));
-    });
+    }, MAX_WARDS_PER_BATCH);
   }
 
   return async function loadRows(wardId: string, values: PlaceholderValues = {}): Promise<Row[]> {
