@@ -8,8 +8,7 @@ export function toRecordReply<Stored extends StoredRecord>({
   savedBy: _savedBy,
   ...fields
 }: Stored) {
-  // In Node 20, an object literal that adds fields after a leading spread is several times slower.
-  return { updatedAt: savedAt.toISOString(), ...fields };
+  return { ...fields, updatedAt: savedAt.toISOString() };
 }
 
 const nameCollator = new Intl.Collator('en');

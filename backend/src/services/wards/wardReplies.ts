@@ -15,6 +15,7 @@ export function toWard(ward: WardDetails, viewerRole: Role): Ward {
     lng: ward.lng,
     hymnUrlPattern: ward.hymnUrlPattern,
     code: viewerRole === 'admin' ? ward.code : null,
+    // Last, because in Node 20 fields after a leading spread are slow, and every refresh builds this.
     ...toWardPreview(ward),
   };
 }
