@@ -6,8 +6,8 @@ import {
 } from '@prelude/domain/wards/snapshotSchemas';
 import { expect } from 'vitest';
 import type { ApiUser } from '../../support/apiUser';
-import { createSampleWardTeam } from '../../support/wardTeam';
-import { describeOnEachStore } from '../support/apiSuite';
+import { createSampleWardTeam, createWardTeam } from '../../support/wardTeam';
+import { advanceClock, describeOnEachStore } from '../support/apiSuite';
 import {
   createPublishedRecord,
   createRecord,
@@ -107,6 +107,20 @@ describeOnEachStore('ward snapshots', (test) => {
       programs: dates.slice(1).map((date) => ({ date })),
       hasEarlierPrograms: true,
     });
+  });
+
+  test('each ward’s ETag changes at midnight in its own zone', async ({ api, team }) => {
+    const teams = [team, await createWardTeam(api, { timeZone: 'Asia/Kathmandu' })];
+    api.clock.now = new Date('2030-01-09T23:59:59.999+05:45');
+    const refreshes = await Promise.all(
+      teams.map(({ member, ward }) => prepareRefresh(member, `/wards/${ward.id}/content`)),
+    );
+
+    advanceClock(api, 1);
+    expect(await Promise.all(refreshes.map((refresh) => refresh()))).toMatchObject([
+      { status: 304 },
+      { status: 200 },
+    ]);
   });
 
   test('the content has an event in progress and the last ten past ones', async ({

@@ -1,10 +1,10 @@
 import { includesRole, type Role } from '@prelude/domain/access/roles';
-import { getWardDate } from '@prelude/domain/time/wardTime';
 import type { Repositories } from '../../ports/database';
 import type { StoredMembership, StoredWard } from '../../ports/wardRepositories';
 import { createSignInRequiredError, renewSession } from '../accounts/sessions';
 import type { Caller, ServiceContext } from '../context';
 import { RefusalError } from '../refusalError';
+import { getCachedWardDate } from './wardDateCache';
 
 const MESSAGE_BY_MINIMUM_ROLE: Record<Role, string> = {
   member: 'You don’t follow this ward.',
@@ -37,7 +37,7 @@ export async function authorizeWardRead(
 
   const { session, role, ward } = access;
   if (!ward || !role || !includesRole(role, minimumRole)) throw createForbiddenError(minimumRole);
-  const today = getWardDate(context.getNow(), ward.timeZone);
+  const today = getCachedWardDate(context.getNow(), ward.timeZone);
   return { repositories, wardId, userId: session.userId, role, today, ...ward };
 }
 
