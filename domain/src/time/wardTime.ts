@@ -1,5 +1,3 @@
-/// <reference lib="esnext.temporal" />
-
 // Constructing an Intl.DateTimeFormat is slow, and getWardDate runs on every ward read.
 const formatterByZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -33,35 +31,18 @@ export function isKnownTimeZone(timeZone: string): boolean {
   }
 }
 
-/** Undefined in an engine without Temporal, and for a legacy zone name such as "PST" that only Intl accepts. */
-function formatWithTemporal(instant: Date | number, timeZone: string): string | undefined {
-  if (typeof Temporal === 'undefined') return undefined;
-  try {
-    return Temporal.Instant.fromEpochMilliseconds(Number(instant))
-      .toZonedDateTimeISO(timeZone)
-      .toPlainDateTime()
-      .toString({ smallestUnit: 'minute' });
-  } catch {
-    return undefined;
-  }
-}
-
-function formatWithIntl(instant: Date | number, timeZone: string): string {
-  const [month, day, year, hour, minute] = getFormatter(timeZone).format(instant).split(/\D+/);
-  return `${year}-${month}-${day}T${hour}:${minute}`;
-}
-
-/** YYYY-MM-DDTHH:mm. Temporal comes first because a process's first Intl.DateTimeFormat delays the launch. */
-function getWardDateTime(instant: Date | number, timeZone: string): string {
-  return formatWithTemporal(instant, timeZone) ?? formatWithIntl(instant, timeZone);
+/** The month, day, year, hour and minute, in that order. */
+function listClockFields(instant: Date | number, timeZone: string): string[] {
+  return getFormatter(timeZone).format(instant).split(/\D+/);
 }
 
 /** The YYYY-MM-DD date in `timeZone` at `instant`. */
 export function getWardDate(instant: Date | number, timeZone: string): string {
-  return getWardDateTime(instant, timeZone).slice(0, -'THH:mm'.length);
+  const [month, day, year] = listClockFields(instant, timeZone);
+  return `${year}-${month}-${day}`;
 }
 
 /** The HH:mm time in `timeZone` at `instant`. */
 export function getWardTime(instant: Date | number, timeZone: string): string {
-  return getWardDateTime(instant, timeZone).slice(-'HH:mm'.length);
+  return listClockFields(instant, timeZone).slice(3, 5).join(':');
 }
