@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { createStyles } from '../../theme/createStyles';
@@ -8,8 +8,11 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Column } from '../Stack';
+import { SlideIn } from './SlideIn';
 
 const VISIBILITY_MS = { plain: 3500, withAction: 10_000 };
+/** The library's own animation starts below the screen and crosses the tab bar, where it intercepts taps. */
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 interface ToastContent {
   title: string;
@@ -27,7 +30,7 @@ function ToastCard({ title, message, icon = 'checkmark-circle', action }: ToastC
   }
 
   return (
-    <View role="status" style={styles.toast}>
+    <SlideIn role="status" style={styles.toast}>
       <Icon name={icon} />
       <Column gap="none" fills>
         <AppText variant="strong">{title}</AppText>
@@ -38,7 +41,7 @@ function ToastCard({ title, message, icon = 'checkmark-circle', action }: ToastC
         )}
       </Column>
       {action && <Button label={action.label} onPress={runAction} />}
-    </View>
+    </SlideIn>
   );
 }
 
@@ -54,7 +57,8 @@ export const ToastHost = memo(function ToastHost() {
       config={TOAST_RENDERERS}
       type="card"
       position="bottom"
-      bottomOffset={insets.bottom + sizes.row + spacing.xl}
+      bottomOffset={insets.bottom + sizes.row + spacing.xxl}
+      animationConfig={NO_ANIMATION}
     />
   );
 });
