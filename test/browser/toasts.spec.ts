@@ -9,7 +9,8 @@ async function recordCoveredFrames(target: Locator): Promise<() => Promise<numbe
     const counter = { frameCount: 0 };
     requestAnimationFrame(function checkFrame() {
       const { x, y, width, height } = element.getBoundingClientRect();
-      if (!element.contains(document.elementFromPoint(x + width / 2, y + height / 2))) counter.frameCount += 1;
+      if (!element.contains(document.elementFromPoint(x + width / 2, y + height / 2)))
+        counter.frameCount += 1;
       requestAnimationFrame(checkFrame);
     });
     return counter;

@@ -4,7 +4,7 @@ import { SMTPServer } from 'smtp-server';
 import { findFreePort } from './freePort';
 
 /** A loopback SMTP server that keeps what it receives. It can be stopped and started again on the same port. */
-export async function startSmtpCatcher() {
+export async function startSmtpCatcher(serverOptions: object = {}) {
   const port = await findFreePort();
   const messages: Email[] = [];
   let server: any;
@@ -18,6 +18,7 @@ export async function startSmtpCatcher() {
         messages.push(await PostalMime.parse(await buffer(stream)));
         callback();
       },
+      ...serverOptions,
     });
     // A client that is killed mid-message resets its connection.
     server.on('error', () => undefined);
@@ -29,6 +30,7 @@ export async function startSmtpCatcher() {
 
   await start();
   return {
+    port,
     url: `smtp://127.0.0.1:${port}`,
     start,
     stop: () => new Promise((resolve) => server.close(resolve)),
