@@ -3,8 +3,9 @@ import { configure, render } from '@testing-library/react-native';
 import { createAdapters } from '../../adapters/createAdapters';
 import { App } from '../../src/App';
 import { useOverlayLayers } from '../../src/components/overlays/overlayStore';
-// Loaded up front, so that compiling the screens does not count against a test's timeout.
+// Loaded up front, so that compiling the lazy modules does not count against a test's timeout.
 import '../../src/navigation/deferredModule';
+import '../../src/screens/editor/items/ReorderableList';
 import { createAppServices } from '../../src/services/appServices';
 import { startSession } from '../../src/services/session/sessionLifecycle';
 import { startApp } from '../../src/services/startApp';
