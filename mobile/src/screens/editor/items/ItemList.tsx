@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { CardSegment } from '../../../components/Card';
 import { useContentStyle } from '../../../components/layouts/ScreenFrame';
 import { Column } from '../../../components/Stack';
-import { MessageCard } from '../../../components/states/MessageCard';
+import { LoadingCard, MessageCard } from '../../../components/states/MessageCard';
 import { createModuleHook } from '../../../hooks/createModuleHook';
 import { spacing } from '../../../theme/tokens';
 import { ItemRow } from './ItemRow';
@@ -24,7 +24,13 @@ export function ItemList({
   const contentStyle = useContentStyle();
   const { module, error } = useReorderableListModule();
   if (error) throw error;
-  if (!module) return <Column fills />;
+  if (!module) {
+    return (
+      <Column fills style={contentStyle}>
+        <LoadingCard label="Opening the editor…" />
+      </Column>
+    );
+  }
 
   function openItem(item: WorkingItem): void {
     const needsValue = (isOpenItem(item) || isCarriedHymn(item)) && !isTemplate;
