@@ -1,4 +1,4 @@
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { and, eq, lt } from 'drizzle-orm';
 import type { NodePgDatabase } from 'drizzle-orm/node-postgres';
 import type {
   InviteRepository,
@@ -8,25 +8,22 @@ import type {
 } from '../../../src/ports/wardRepositories';
 import { users } from '../schema/accountTables';
 import { invites, memberships, removals, wards } from '../schema/wardTables';
-import { buildOnFirstUse, takeFirst } from './queryHelpers';
+import { takeFirst } from './queryHelpers';
 
 function matchKey(table: typeof memberships | typeof removals, { wardId, userId }: MembershipKey) {
   return and(eq(table.wardId, wardId), eq(table.userId, userId));
 }
 
 export function createMembershipRepository(db: NodePgDatabase): MembershipRepository {
-  const getFollowsQuery = buildOnFirstUse(() =>
-    db
-      .select({ membership: memberships, ward: wards })
-      .from(memberships)
-      .innerJoin(wards, eq(wards.id, memberships.wardId))
-      .where(eq(memberships.userId, sql.placeholder('userId')))
-      .orderBy(memberships.joinedAt)
-      .prepare('list_follows'),
-  );
   return {
     find: (key) => takeFirst(db.select().from(memberships).where(matchKey(memberships, key))),
-    listByUser: (userId) => getFollowsQuery().execute({ userId }),
+    listByUser: (userId) =>
+      db
+        .select({ membership: memberships, ward: wards })
+        .from(memberships)
+        .innerJoin(wards, eq(wards.id, memberships.wardId))
+        .where(eq(memberships.userId, userId))
+        .orderBy(memberships.joinedAt),
     listByWard: (wardId) =>
       db
         .select({ membership: memberships, user: users })
@@ -68,14 +65,6 @@ export function createRemovalRepository(db: NodePgDatabase): RemovalRepository {
 
 export function createInviteRepository(db: NodePgDatabase): InviteRepository {
   const isPending = eq(invites.status, 'pending');
-  const getReceivedQuery = buildOnFirstUse(() =>
-    db
-      .select({ invite: invites, wardName: wards.name })
-      .from(invites)
-      .innerJoin(wards, eq(wards.id, invites.wardId))
-      .where(and(isPending, eq(invites.email, sql.placeholder('email'))))
-      .prepare('list_received_invites'),
-  );
   return {
     find: (inviteId) => takeFirst(db.select().from(invites).where(eq(invites.id, inviteId))),
     listPendingByWard: (wardId) =>
@@ -84,7 +73,12 @@ export function createInviteRepository(db: NodePgDatabase): InviteRepository {
         .from(invites)
         .where(and(isPending, eq(invites.wardId, wardId)))
         .orderBy(invites.expiresAt),
-    listPendingByEmail: (email) => getReceivedQuery().execute({ email }),
+    listPendingByEmail: (email) =>
+      db
+        .select({ invite: invites, wardName: wards.name })
+        .from(invites)
+        .innerJoin(wards, eq(wards.id, invites.wardId))
+        .where(and(isPending, eq(invites.email, email))),
     async upsert(invite) {
       await db.insert(invites).values(invite).onConflictDoUpdate({ target: invites.id, set: invite });
     },
