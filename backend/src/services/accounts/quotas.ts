@@ -4,6 +4,14 @@ import { DAY_MS, HOUR_MS, subtractDuration } from '../durations';
 import { RefusalError } from '../refusalError';
 import { computeHmac } from './hashing';
 
+interface QuotaRule {
+  limit: number;
+  windowMs: number;
+  message: string;
+  /** Takes no lock, so concurrent requests can exceed `limit` by a few. */
+  isApproximate?: boolean;
+}
+
 const QUOTAS = {
   codesPerEmail: {
     limit: 5,
@@ -14,6 +22,8 @@ const QUOTAS = {
     limit: 1000,
     windowMs: HOUR_MS,
     message: 'This network has asked for 1,000 codes in the last hour. Try again later.',
+    // A whole chapel would queue on its address's lock.
+    isApproximate: true,
   },
   signInFailures: {
     limit: 20,
@@ -30,24 +40,23 @@ const QUOTAS = {
     windowMs: DAY_MS,
     message: 'You’ve sent 100 invitations in a day. Try again tomorrow.',
   },
-};
+} satisfies Record<string, QuotaRule>;
 
 export interface Quota {
-  /** Throws a 429 at the limit. Holds a lock until the transaction ends, so concurrent requests cannot exceed it. */
+  /** Throws a 429 at the limit. Unless the rule `isApproximate`, it holds a lock until the transaction ends. */
   assertAvailable(repositories: Repositories): Promise<void>;
   consume(repositories: Repositories): Promise<void>;
   refund(repositories: Repositories): Promise<void>;
 }
 
 export function createQuota(context: ServiceContext, name: keyof typeof QUOTAS, subject: string): Quota {
-  const { limit, windowMs, message } = QUOTAS[name];
+  const { limit, windowMs, message, isApproximate }: QuotaRule = QUOTAS[name];
   // The HMAC keeps email addresses, IP addresses and user ids out of the table.
   const key = computeHmac(context.appSecret, `${name}:${subject}`);
   const now = context.getNow();
   return {
     async assertAvailable({ rateEvents }) {
-      // A whole chapel would queue on its address's lock. Without it, that limit can be passed by a few requests.
-      if (name !== 'codesPerIp') await rateEvents.lock(key);
+      if (!isApproximate) await rateEvents.lock(key);
       const eventCount = await rateEvents.countSince(key, subtractDuration(now, windowMs));
       if (eventCount >= limit) throw new RefusalError(429, 'rate_limited', message);
     },
