@@ -54,8 +54,11 @@ export function partitionMatches<Candidate extends { searchText: string }>(
   const words = phrase.split(' ');
   const isOnlyPunctuation = phrase === '' && query.trim() !== '';
   const matches = isOnlyPunctuation ? [] : searchByText(candidates, query);
-  return {
-    wordStartMatches: matches.filter(({ searchText }) => matchesWordStarts(searchText, words)),
-    midWordMatches: matches.filter(({ searchText }) => !matchesWordStarts(searchText, words)),
-  };
+  const wordStartMatches: Candidate[] = [];
+  const midWordMatches: Candidate[] = [];
+  for (const match of matches) {
+    if (matchesWordStarts(match.searchText, words)) wordStartMatches.push(match);
+    else midWordMatches.push(match);
+  }
+  return { wordStartMatches, midWordMatches };
 }
