@@ -1,19 +1,11 @@
-import { createQuota } from '@prelude/backend/src/services/accounts/quotas';
 import { expect } from 'vitest';
 import { createHttpClient, generateEmail } from '../support/apiUser';
-import type { ProductionStack } from '../support/productionStack';
+import { consumeCodeQuota } from '../support/codeQuota';
 import { test } from './support/productionSuite';
 import { startSecondServer } from './support/secondServer';
 
 const LIMITED_ADDRESS = '203.0.113.7';
 const OTHER_ADDRESS = '203.0.113.8';
-
-async function exhaustCodeQuota({ context }: ProductionStack, ipAddress: string): Promise<void> {
-  const quota = createQuota(context, 'codesPerIp', ipAddress);
-  await context.database.runTransaction(async (repositories) => {
-    for (let count = 0; count < 1000; count += 1) await quota.consume(repositories);
-  });
-}
 
 test.for([
   {
@@ -35,7 +27,7 @@ test.for([
     expectedStatus: 204,
   },
 ])('$name', async ({ trustProxy, forwardedFor, expectedStatus }, { stack }) => {
-  await exhaustCodeQuota(stack, LIMITED_ADDRESS);
+  await consumeCodeQuota(stack, LIMITED_ADDRESS, 1000);
   const server = await startSecondServer(stack, { TRUST_PROXY: trustProxy });
 
   const reply = await createHttpClient(server.url).send(

@@ -1,7 +1,7 @@
-import { createQuota } from '@prelude/backend/src/services/accounts/quotas';
 import { HOUR_MS, MINUTE_MS } from '@prelude/backend/src/services/durations';
 import { expect, onTestFinished, vi } from 'vitest';
 import { createHttpClient, generateEmail } from '../../support/apiUser';
+import { consumeCodeQuota } from '../../support/codeQuota';
 import type { InProcessApi } from '../../support/inProcessApi';
 import { requireSuccess } from '../../support/wardTeam';
 import { advanceClock, describeOnEachStore } from '../support/apiSuite';
@@ -150,10 +150,7 @@ describeOnEachStore('sign-in', (test) => {
       );
     await deleteRateEvents();
     onTestFinished(deleteRateEvents);
-    const quota = createQuota(api.context, 'codesPerIp', '127.0.0.1');
-    await api.context.database.runTransaction(async (repositories) => {
-      for (let count = 0; count < 999; count += 1) await quota.consume(repositories);
-    });
+    await consumeCodeQuota(api, '127.0.0.1', 999);
 
     expect((await createSignInClient(api).requestCode()).status).toBe(204);
     expectRefusal(await createSignInClient(api).requestCode(), 429, 'rate_limited', '1,000 codes');
